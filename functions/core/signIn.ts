@@ -1,0 +1,11 @@
+import {Refusal} from '../../models/refusal';
+import type {Server} from './server';
+
+/** The account behind a token, which is refused if the account is gone. */
+export async function findSignIn(server: Server, uid: string) {
+  const [signIn] = (await server.auth.getUsers([{uid}])).users;
+  if (!signIn?.email || signIn.disabled) {
+    throw new Refusal('common.refusals.signedOut');
+  }
+  return {email: signIn.email};
+}

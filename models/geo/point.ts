@@ -1,0 +1,25 @@
+import {number} from 'yup';
+
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export const EARTH_RADIUS_KM = 6371;
+
+export const pointFields = {
+  lat: number().min(-90).max(90).required(),
+  lng: number().min(-180).max(180).required(),
+};
+
+export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+
+/** Along the earth's surface, by the haversine formula. */
+export function distanceKm(from: Point, to: Point) {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}

@@ -1,0 +1,3 @@
+export interface MessageActions {}
+
+export type MessageRefusal = never;

@@ -1,0 +1,3 @@
+export interface PlanActions {}
+
+export type PlanRefusal = never;

@@ -1,0 +1,3 @@
+export interface PriceListActions {}
+
+export type PriceListRefusal = never;

@@ -1,0 +1,3 @@
+export interface PrivacyActions {}
+
+export type PrivacyRefusal = never;

@@ -1,0 +1,3 @@
+export interface ProductActions {}
+
+export type ProductRefusal = never;

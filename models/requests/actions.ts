@@ -1,0 +1,3 @@
+export interface RequestActions {}
+
+export type RequestRefusal = never;

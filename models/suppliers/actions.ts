@@ -1,0 +1,3 @@
+export interface SupplierActions {}
+
+export type SupplierRefusal = never;

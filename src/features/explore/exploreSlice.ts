@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const exploreSlice = createSlice({
+  name: 'explore',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const mapSlice = createSlice({
+  name: 'map',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,80 @@
+import type {accounts as english} from '../en/accounts';
+
+export const accounts: typeof english = {
+  tagline: 'Proveedores cercanos, con precios en tu moneda.',
+  email: 'Correo',
+  password: 'Contraseña',
+  showPassword: 'Mostrar contraseña',
+  hidePassword: 'Ocultar contraseña',
+  passwordHint: 'Al menos {{min}} caracteres.',
+  signIn: 'Iniciar sesión',
+  signUp: 'Crear cuenta',
+  toSignUp: '¿Primera vez? Crea una cuenta',
+  toSignIn: 'Volver a iniciar sesión',
+  forgot: '¿Olvidaste tu contraseña?',
+  reset: {
+    title: 'Restablece tu contraseña',
+    body: 'Te enviaremos un enlace por correo para elegir una nueva.',
+    send: 'Enviar enlace',
+    sent: 'Si {{email}} tiene una cuenta, el enlace va en camino. Revisa también el correo no deseado.',
+  },
+  register: {
+    title: 'Cuéntanos de ti',
+    body: 'Con tu ciudad buscamos proveedores cerca, y cada precio se muestra en tu moneda.',
+    finish: 'Empezar',
+    otherAccount: 'Usar otra cuenta',
+  },
+  name: 'Tu nombre',
+  nameHint: 'Los proveedores lo ven en tus pedidos y mensajes.',
+  country: 'País',
+  city: 'Ciudad',
+  cityPlaceholder: 'Escribe una ciudad o distrito',
+  cityNeedsCountry: 'Primero elige tu país',
+  noCity:
+    'No hay un lugar con ese nombre. Prueba con la ciudad o el distrito más cercano.',
+  placesCredit: 'Lugares de GeoNames, CC BY 4.0',
+  currency: 'Tu moneda',
+  currencyHint: 'Las listas que ya tienes conservan su moneda.',
+  profile: {
+    edit: 'Editar perfil',
+    account: 'Cuenta',
+    toSupplier: 'Cambiar a proveedor',
+    toSupplierHint: 'Tu catálogo, pedidos y ventas',
+    openBusinessHint: 'Configura tu negocio y empieza a vender',
+    toBuyer: 'Cambiar a comprador',
+    toBuyerHint: 'Búsqueda, listas y tus propios pedidos',
+    favourites: 'Proveedores favoritos',
+    privacy: 'Privacidad y tus datos',
+    deleteAccount: 'Eliminar cuenta',
+    signOut: 'Cerrar sesión',
+    signOutTitle: '¿Cerrar sesión?',
+    signOutBody:
+      'Los cambios de listas sin enviar se quedan en este teléfono hasta que vuelvas a entrar.',
+  },
+  language: 'Idioma',
+  languages: {
+    en: 'English',
+    es: 'Español',
+  },
+  theme: 'Tema',
+  themes: {
+    system: 'Sistema',
+    light: 'Claro',
+    dark: 'Oscuro',
+  },
+  refusals: {
+    wrongCredentials: 'Correo o contraseña incorrectos.',
+    invalidEmail: 'Escribe un correo como nombre@ejemplo.com.',
+    emailTaken: 'Ese correo ya tiene una cuenta. Inicia sesión.',
+    shortPassword: 'Usa al menos {{min}} caracteres.',
+    weakPassword:
+      'Esa contraseña es fácil de adivinar. Combina mayúsculas, números y símbolos.',
+    accountDisabled: 'Esta cuenta fue suspendida.',
+    signInRefused:
+      'El servicio de acceso rechazó el intento. Prueba más tarde.',
+    cityNeeded: 'Escribe tu ciudad y elígela de la lista.',
+  },
+  opening: 'Abriendo tu cuenta…',
+  openingOffline:
+    'No hay conexión con el servidor. Tu cuenta se abrirá en cuanto vuelva.',
+};

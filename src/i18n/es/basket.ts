@@ -1,0 +1,3 @@
+import type {basket as english} from '../en/basket';
+
+export const basket: typeof english = {};

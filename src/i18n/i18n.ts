@@ -1,0 +1,41 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import {createInstance} from 'i18next';
+import type {Language} from '../../models/regions/regions';
+import {en} from './en';
+import {es} from './es';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+interface Words {
+  [key: string]: string | Words;
+}
+
+/** Spanish has a third plural form, for millions, worded like the second. */
+const withManyForms = (words: Words): Words =>
+  Object.fromEntries(
+    Object.entries(words).flatMap(([key, value]): [string, Words[string]][] =>
+      typeof value === 'string'
+        ? [
+            [key, value],
+            [key.replace(/_other$/, '_many'), value],
+          ]
+        : [[key, withManyForms(value)]],
+    ),
+  );
+
+export function createTranslator(language: Language) {
+  const translator = createInstance();
+  translator.init({
+    lng: language,
+    resources: {[language]: {translation: withManyForms({en, es}[language])}},
+    initAsync: false,
+    // Nothing here becomes HTML.
+    interpolation: {escapeValue: false},
+  });
+  return translator;
+}

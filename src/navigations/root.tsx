@@ -1,0 +1,59 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import type {PropsWithChildren} from 'react';
+import {AccountContext} from '../context/accountContext';
+import {useLook} from '../context/lookContext';
+import {selectRole} from '../features/session/sessionSlice';
+import {useBackgroundWork} from '../hooks/useBackgroundWork';
+import {useListSync} from '../hooks/useListSync';
+import {usePlanUpkeep} from '../hooks/usePlanUpkeep';
+import {OpeningScreen} from '../screens/accounts/opening.screen';
+import {RegisterScreen} from '../screens/accounts/register.screen';
+import {useAppSelector} from '../store';
+import {SignedOutStack} from './auth/stack';
+import {BuyerStack} from './buyer/stack';
+import {SupplierStack} from './supplier/stack';
+
+function ThemedNavigation({children}: PropsWithChildren) {
+  const {dark, colors} = useLook();
+  const theme = {
+    ...DefaultTheme,
+    dark,
+    colors: {...colors, notification: colors.dangerFill},
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      {children}
+    </NavigationContainer>
+  );
+}
+
+function AccountUpkeep() {
+  useListSync();
+  usePlanUpkeep();
+  return null;
+}
+
+export function RootNavigator() {
+  useBackgroundWork();
+  const {uid, user, unregistered} = useAppSelector(state => state.session);
+  const role = useAppSelector(selectRole);
+
+  if (!uid) {
+    return (
+      <ThemedNavigation>
+        <SignedOutStack />
+      </ThemedNavigation>
+    );
+  }
+  if (!user) {
+    return unregistered ? <RegisterScreen /> : <OpeningScreen />;
+  }
+  return (
+    <AccountContext key={uid} value={user}>
+      <AccountUpkeep />
+      <ThemedNavigation key={role}>
+        {role === 'buyer' ? <BuyerStack /> : <SupplierStack />}
+      </ThemedNavigation>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,4 @@
+import {parseTypedNumber} from '../../../models/money/typedNumber';
+
+export const run = ({text, decimalSign, maxDecimals}) =>
+  parseTypedNumber(text, decimalSign, maxDecimals).value ?? null;

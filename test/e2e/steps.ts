@@ -1,0 +1,22 @@
+import {randomUUID} from 'node:crypto';
+
+export async function signUp(phone, email = `${randomUUID()}@example.com`) {
+  const password = randomUUID();
+  await phone.tap('New here? Create an account');
+  await phone.fill('E-mail', email);
+  await phone.fill('Password', password);
+  await phone.tap('Create account');
+  return {email, password};
+}
+
+export async function finishRegistration(phone, {name, country, city}) {
+  await phone.fill('Your name', name);
+  await phone.choose('Country', country);
+  await phone.fill('City', city);
+  await phone
+    .button(new RegExp(`^${city}`))
+    .first()
+    .click();
+  await phone.tap('Start');
+  await phone.heading('Explore').waitFor();
+}

@@ -1,0 +1,3 @@
+const {closeConnections} = require('./servers');
+
+afterAll(closeConnections);

@@ -1,0 +1,73 @@
+import {once} from 'node:events';
+import {createServer, request as forward} from 'node:http';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {addressOf, LOOPBACK} from '../../dev/stack/settings';
+import {testStack} from '../emulator/settings';
+
+const PREVIEW = `${LOOPBACK}:${testStack.previewPort}`;
+const BACKEND = ['auth', 'firestore', 'functions'].map(name =>
+  addressOf(testStack, name),
+);
+
+/**
+ * A proxy between one browser context and the emulators, for making faults.
+ * The app's own files always pass, since a phone has them installed.
+ *
+ * Modes: `up`; `cut` refuses; `hang` stays silent; `loseReplies` lets each
+ * request reach the server and drops what comes back.
+ */
+export async function faultyNetwork() {
+  const open = new Set();
+  const network = {mode: 'up', delayMs: 0};
+
+  const proxy = createServer(async (request, response) => {
+    const {host} = new URL(request.url);
+    const mode = () => (host === PREVIEW ? 'up' : network.mode);
+    if (![PREVIEW, ...BACKEND].includes(host) || mode() === 'cut') {
+      return response.destroy();
+    }
+    if (host !== PREVIEW) {
+      open.add(response);
+      response.on('close', () => open.delete(response));
+      await sleep(network.delayMs);
+    }
+    if (mode() === 'hang') {
+      return;
+    }
+    const losesReply = mode() === 'loseReplies' && request.method !== 'OPTIONS';
+    const upstream = forward(
+      request.url,
+      {method: request.method, headers: request.headers, agent: false},
+      reply => {
+        if (losesReply) {
+          // Half a reply, since Chromium repeats a request that got none at all.
+          return reply
+            .resume()
+            .on('end', () => response.socket?.end('HTTP/1.1 502 Lost\r\n\r\n'));
+        }
+        response.writeHead(reply.statusCode, reply.headers);
+        const passes = () => mode() === 'up' || request.method === 'OPTIONS';
+        reply.on('data', chunk => passes() && response.write(chunk));
+        reply.on('end', () => passes() && response.end());
+      },
+    );
+    upstream.on('error', () => response.destroy());
+    response.on('close', () => upstream.destroy());
+    request.pipe(upstream);
+  });
+  await once(proxy.listen(0, LOOPBACK), 'listening');
+
+  return Object.assign(network, {
+    address: `http://${LOOPBACK}:${proxy.address().port}`,
+    set(mode) {
+      network.mode = mode;
+      if (mode === 'up' || mode === 'cut') {
+        open.forEach(response => response.destroy());
+      }
+    },
+    close() {
+      proxy.close();
+      proxy.closeAllConnections();
+    },
+  });
+}

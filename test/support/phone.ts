@@ -1,0 +1,96 @@
+import {previewUrlOf} from '../../dev/stack/settings';
+import {createTranslator} from '../../src/i18n/i18n';
+import {testStack} from '../emulator/settings';
+import {faultyNetwork} from './network';
+
+const BROWSER_NOISE = /Failed to load resource|CORS policy/;
+
+/**
+ * The app in a browser context of its own, driven by what is visible.
+ * `user` signs in, `role` picks the tabs, and the rest are Playwright's options.
+ */
+export async function openPhone(
+  browser,
+  {user, role = 'buyer', ...options} = {},
+) {
+  const language = user?.language ?? 'en';
+  const {t} = createTranslator(language);
+  const network = await faultyNetwork();
+  const context = await browser.newContext({
+    viewport: {width: 390, height: 844},
+    locale: language,
+    timezoneId: 'America/Lima',
+    proxy: {server: network.address},
+    ...options,
+  });
+  const page = await context.newPage();
+  const errors = [];
+  page.on('pageerror', error => errors.push(error.stack ?? error.message));
+  page.on('console', message => {
+    if (message.type() === 'error' && !BROWSER_NOISE.test(message.text())) {
+      errors.push(message.text());
+    }
+  });
+
+  // Other tabs stay in the page, behind the open one and out of a reader's reach.
+  const inFront = page.locator(
+    ':visible:not([inert] *):not([aria-hidden=true]:has([role=heading]) *)',
+  );
+  const byRole = kind => name =>
+    page.getByRole(kind, {name, exact: true}).and(inFront);
+
+  const phone = {
+    page,
+    context,
+    network,
+    errors,
+    t,
+    text: text => page.getByText(text, {exact: true}).and(inFront),
+    button: byRole('button'),
+    radio: byRole('radio'),
+    checkbox: byRole('checkbox'),
+    toggle: byRole('switch'),
+    heading: byRole('heading'),
+    field: label =>
+      page
+        .getByLabel(label, {exact: true})
+        .and(inFront)
+        .and(page.locator('input, textarea, select'))
+        .last(),
+    /** The last match is the one on top, in a sheet or a dialog. */
+    tap: name => phone.button(name).last().click(),
+    fill: (label, text) => phone.field(label).fill(text),
+    choose: (label, value) => phone.field(label).selectOption(value),
+    tab: name => page.getByRole('tab', {name}).click(),
+    back: () => phone.tap(t('common.back')),
+    restart: () => page.reload(),
+    async signIn({email, password}) {
+      await phone.fill(t('accounts.email'), email);
+      await phone.fill(t('accounts.password'), password);
+      await phone.tap(t('accounts.signIn'));
+    },
+    async signOut() {
+      await phone.tab(t('common.tabs.Profile'));
+      await phone.tap(t('accounts.profile.signOut'));
+      await page
+        .getByRole('dialog')
+        .getByRole('button', {name: t('accounts.profile.signOut')})
+        .click();
+    },
+    async close() {
+      await context.close();
+      network.close();
+    },
+  };
+
+  await page.goto(previewUrlOf(testStack));
+  if (user) {
+    await phone.signIn(user);
+    await page.getByRole('tablist').waitFor();
+  }
+  if (role === 'supplier') {
+    await phone.tab(t('common.tabs.Profile'));
+    await phone.tap(new RegExp(t('accounts.profile.toSupplier')));
+  }
+  return phone;
+}
