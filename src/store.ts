@@ -17,6 +17,7 @@ import {plansSlice} from './features/plans/plansSlice';
 import {positionSlice} from './features/position/positionSlice';
 import {preferencesSlice} from './features/preferences/preferencesSlice';
 import {priceListsSlice} from './features/priceLists/priceListsSlice';
+import {requestsSlice} from './features/requests/requestsSlice';
 import {sessionSlice} from './features/session/sessionSlice';
 import type {AppServices} from './services/appServices';
 
@@ -39,6 +40,7 @@ export function createAppStore(services: AppServices) {
     lastKnown: kept(forOneAccount(lastKnownSlice)),
     map: kept(forOneAccount(mapSlice)),
     plans: kept(forOneAccount(plansSlice)),
+    requests: kept(forOneAccount(requestsSlice)),
     priceLists: kept(forOneAccount(priceListsSlice)),
   });
 

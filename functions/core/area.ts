@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import type {DocumentData} from 'firebase-admin/firestore';
 import type {User} from '../../models/accounts/user';
 import type {ActionInput, ActionName, ActionResult} from '../../models/actions';
@@ -50,6 +51,9 @@ export interface DocumentChange {
   before: DocumentData | undefined;
   after: DocumentData | undefined;
 }
+
+export const touches = ({before, after}: DocumentChange, fields: string[]) =>
+  fields.some(field => !isDeepStrictEqual(before?.[field], after?.[field]));
 
 type Trigger = (server: Server, change: DocumentChange) => Promise<unknown>;
 type Job = (server: Server) => Promise<unknown>;

@@ -1,5 +1,10 @@
-import type {CollectionReference} from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentData,
+  Transaction,
+} from 'firebase-admin/firestore';
 import type {User} from '../../models/accounts/user';
+import type {IndexedListing} from '../../models/listings/listing';
 import type {RateTable} from '../../models/money/conversion';
 import type {Product} from '../../models/products/product';
 import type {OrderRequest} from '../../models/requests/request';
@@ -30,8 +35,24 @@ export const suppliers = (server: HasDatabase) =>
 export const products = (server: HasDatabase) =>
   collectionOf<Product>(server, 'products');
 
+export const listings = (server: HasDatabase) =>
+  collectionOf<IndexedListing>(server, 'listings');
+
 export const requests = (server: HasDatabase) =>
   collectionOf<OrderRequest>(server, 'requests');
 
 export const currentRates = (server: HasDatabase) =>
   collectionOf<RateTable>(server, 'rates').doc('current');
+
+/** The documents with these ids in one read, undefined where there is none. */
+export async function readEach<Model, Fields extends DocumentData>(
+  transaction: Transaction,
+  collection: CollectionReference<Model, Fields>,
+  ids: readonly string[],
+) {
+  const snapshots =
+    ids.length > 0
+      ? await transaction.getAll(...ids.map(id => collection.doc(id)))
+      : [];
+  return snapshots.map(snapshot => snapshot.data());
+}

@@ -56,24 +56,17 @@ export const discounted = (price: Decimal, discountPct: number) =>
   );
 
 /** Every price that a buyer sees or is charged comes from here. */
-export function quotePrice(
-  product: Priced,
-  supplier: RateSettings,
-  view: PriceView,
+export function quoteThrough(
+  {price, currency, promotion}: Priced,
+  {conversion, localCurrency}: Pick<Quote, 'conversion' | 'localCurrency'>,
+  now: Instant,
 ): Quote {
-  const {price, currency} = product;
-  const conversion = findConversion(
-    currency,
-    view.currency,
-    view.rates,
-    supplier,
-  );
-  const discountPct = discountAt(product.promotion, view.now);
+  const discountPct = discountAt(promotion, now);
   const original = discounted(price, discountPct);
   return {
     currency,
     original,
-    localCurrency: view.currency,
+    localCurrency,
     local: convert(original, conversion),
     discountPct,
     undiscounted:
@@ -82,4 +75,18 @@ export function quotePrice(
         : null,
     conversion,
   };
+}
+
+export function quotePrice(
+  product: Priced,
+  supplier: RateSettings,
+  {currency, rates, now}: PriceView,
+) {
+  const conversion = findConversion(
+    product.currency,
+    currency,
+    rates,
+    supplier,
+  );
+  return quoteThrough(product, {conversion, localCurrency: currency}, now);
 }

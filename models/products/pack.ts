@@ -77,6 +77,12 @@ const UNIT_BY_SPELLING = new Map(
 export const unitNamed = (word: string) =>
   UNIT_BY_SPELLING.get(foldText(word).replace(/\.$/, '')) ?? null;
 
+export const beginsUnit = (start: string) =>
+  [...UNIT_BY_SPELLING.keys()].some(word => word.startsWith(start));
+
+export const samePack = (a: Amount | null, b: Amount | null) =>
+  a?.size === b?.size && a?.unit === b?.unit;
+
 export const measureOf = (unit: Unit) => UNIT_TABLE[unit].measure;
 
 /** The amount in kilograms, litres, metres or pieces. */

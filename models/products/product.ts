@@ -8,6 +8,9 @@ export const PRICE_RANGE = {min: 0.01, max: 9_999_999};
 export const STOCK_RANGE = {min: 0, max: 9_999_999};
 export const MAX_PRODUCT_NAME = 120;
 export const MAX_DESCRIPTION = 2000;
+export const MAX_CODE = 64;
+export const PACK_RANGE = {min: 0.001, max: 100_000};
+export const PACK_PLACES = 3;
 export const MAX_PHOTOS = 6;
 export const LOW_STOCK = 5;
 

@@ -1,3 +1,4 @@
+import type {Role} from '../accounts/user';
 import type {Conversion} from '../money/conversion';
 import type {Decimal} from '../money/decimal';
 import type {Amount} from '../products/pack';
@@ -14,6 +15,7 @@ export const REQUEST_STATUSES = [
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 export const MAX_REQUEST_LINES = 50;
+export const PACKS_RANGE = {min: 1, max: 9999};
 
 /** Stands for a party whose account is gone. Their name is then empty. */
 export const DELETED_PARTY = 'deleted';
@@ -57,3 +59,12 @@ export interface OrderRequest {
   /** When the status last changed. */
   updatedAt: Instant;
 }
+
+/** Short enough to read out over the phone. */
+export const requestNumber = (id: string) => `#${id.slice(0, 6).toUpperCase()}`;
+
+/** The other side of a request, from one role's view. */
+export const otherParty = (request: OrderRequest, role: Role) =>
+  role === 'buyer'
+    ? {id: request.supplierId, name: request.supplierName}
+    : {id: request.buyerId, name: request.buyerName};

@@ -1,3 +1,7 @@
-export interface SupplierActions {}
+import type {Business} from './business';
 
-export type SupplierRefusal = never;
+export interface SupplierActions {
+  openBusiness: {input: Business; result: null};
+}
+
+export type SupplierRefusal = 'badPhone' | 'pinNeeded' | 'rateNeeded';

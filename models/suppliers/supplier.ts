@@ -22,3 +22,5 @@ export interface Supplier extends Point, RateSettings {
   published: boolean;
   createdAt: Instant;
 }
+
+export const MAX_FAVOURITES = 100;

@@ -54,15 +54,18 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls from edge to edge of the screen. */
-export function ChipStrip({children}: PropsWithChildren) {
+/** One line of chips that scrolls from edge to edge of the screen. `first` is right under the header. */
+export function ChipStrip({
+  first,
+  children,
+}: PropsWithChildren<{first?: boolean}>) {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
+      style={[styles.strip, first && styles.first]}
       contentContainerStyle={styles.stripContent}>
       {children}
     </ScrollView>
@@ -87,6 +90,7 @@ const useStyles = themedStyles(colors =>
     label: {fontWeight: '700'},
     count: {flexShrink: 0},
     strip: {flexGrow: 0, flexShrink: 0},
+    first: {marginTop: 8},
     stripContent: {gap: 8, paddingHorizontal: GUTTER},
   }),
 );

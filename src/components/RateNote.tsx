@@ -1,9 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {rateOf, type Conversion} from '../../models/money/conversion';
 import {useFormat} from '../context/localeContext';
-import {Icon} from './Icon';
-import {Row} from './layout';
-import {Txt} from './Txt';
+import {Fact} from './Fact';
 
 interface Props {
   conversion: Conversion;
@@ -37,12 +35,5 @@ export function RateNote({conversion, from, to}: Props) {
     );
   }
 
-  return (
-    <Row top>
-      <Icon name="swap-horizontal" size={18} color="muted" />
-      <Txt kind="caption" color="muted" grow>
-        {parts.join(' · ')}
-      </Txt>
-    </Row>
-  );
+  return <Fact icon="swap-horizontal" text={parts.join(' · ')} />;
 }

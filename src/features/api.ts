@@ -1,8 +1,8 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import type {Reason} from '../../models/refusal';
 
-/** A price or a supplier's rate is read again once it is this old. */
-export const FRESH_SECONDS = 60;
+/** With the half minute that rates are cached for, no price is over a minute old. */
+export const FRESH_SECONDS = 30;
 
 /** Each area injects its endpoints here. They fail with a `Reason`. */
 export const api = createApi({

@@ -7,10 +7,11 @@ import {
 } from '../features/lastKnown/lastKnownSlice';
 import {useAppDispatch, useAppSelector} from '../store';
 
-interface QueryResult<Data> {
+export interface QueryResult<Data> {
   currentData?: Data;
   error?: unknown;
   isFetching: boolean;
+  isUninitialized: boolean;
   refetch(): unknown;
 }
 
@@ -44,7 +45,7 @@ export function useLoadable<Data>(
     isStored: stored !== undefined,
     loading: query.isFetching,
     failure: error ? failure : undefined,
-    retry: query.refetch,
+    retry: () => !query.isUninitialized && query.refetch(),
   };
 }
 

@@ -7,7 +7,6 @@ import {Icon} from '../components/Icon';
 import {Tappable} from '../components/Tappable';
 import {Txt} from '../components/Txt';
 import {themedStyles} from '../context/lookContext';
-import {useRequestBadge} from '../hooks/useRequestBadge';
 import {MAX_CONTENT_WIDTH, tint} from '../theme/theme';
 
 const ICONS = {
@@ -21,10 +20,9 @@ const ICONS = {
   Business: 'storefront',
 } as const satisfies Record<TabName, string>;
 
-function TabBar({state, navigation, insets}: BottomTabBarProps) {
+function TabBar({state, descriptors, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const requestBadge = useRequestBadge();
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
       <View role="tablist" style={styles.tabs}>
@@ -33,7 +31,9 @@ function TabBar({state, navigation, insets}: BottomTabBarProps) {
           const label = t(`common.tabs.${name}`);
           const active = index === state.index;
           const ink = active ? 'primary' : 'muted';
-          const count = name === 'Requests' ? requestBadge : 0;
+          const count = Number(
+            descriptors[route.key]?.options.tabBarBadge ?? 0,
+          );
           return (
             <Tappable
               key={route.key}

@@ -3,13 +3,11 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
-  getCountFromServer,
   onSnapshot,
 } from 'firebase/firestore';
 import {SECOND} from '../../models/time';
 import type {Backend} from './backend.service';
-import {collectionOf, users} from './documents.service';
-import {inTime} from './failure.service';
+import {collectionOf, readCount, users} from './documents.service';
 
 const BLIP_MS = 4 * SECOND;
 
@@ -27,7 +25,7 @@ export function watchDeviceNetwork(listener: (connected: boolean) => void) {
  * they are restarted as soon as it succeeds.
  */
 export async function reconnect(backend: Backend) {
-  await inTime(getCountFromServer(collectionOf(backend, 'rates')));
+  await readCount(collectionOf(backend, 'rates'));
   await disableNetwork(backend.db);
   await enableNetwork(backend.db);
 }

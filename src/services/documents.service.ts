@@ -1,19 +1,24 @@
 import {
   collection,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   onSnapshot,
+  runTransaction,
+  type Transaction,
   type CollectionReference,
   type DocumentData,
   type DocumentReference,
   type Query,
 } from 'firebase/firestore';
 import type {User} from '../../models/accounts/user';
-import type {Listing} from '../../models/listings/listing';
+import type {IndexedListing} from '../../models/listings/listing';
 import type {Product} from '../../models/products/product';
+import {Refusal} from '../../models/refusal';
 import type {OrderRequest} from '../../models/requests/request';
 import {modelConverter, type Stored} from '../../models/stored';
 import type {Supplier} from '../../models/suppliers/supplier';
+import {SECOND} from '../../models/time';
 import type {Backend} from './backend.service';
 import {inTime} from './failure.service';
 
@@ -38,10 +43,13 @@ export const products = (backend: Backend) =>
   collectionOf<Product>(backend, 'products');
 
 export const listings = (backend: Backend) =>
-  collectionOf<Listing>(backend, 'listings');
+  collectionOf<IndexedListing>(backend, 'listings');
 
 export const requests = (backend: Backend) =>
   collectionOf<OrderRequest>(backend, 'requests');
+
+/** Firestore takes no more in one `in` filter. */
+export const MAX_IN_VALUES = 30;
 
 // With no signal the SDK answers from its empty cache as if nothing existed.
 // Everything below passes on only what the server said.
@@ -53,6 +61,10 @@ export const readOne = async <Model, Fields extends DocumentData>(
 export const readAll = async <Model, Fields extends DocumentData>(
   query: Query<Model, Fields>,
 ) => (await inTime(getDocsFromServer(query))).docs.map(each => each.data());
+
+export const readCount = async <Model, Fields extends DocumentData>(
+  query: Query<Model, Fields>,
+) => (await inTime(getCountFromServer(query))).data().count;
 
 /** Starts listening, and returns the function that stops it. */
 export type Feed<Value> = (
@@ -96,3 +108,30 @@ export const watchAll =
       },
       onError,
     );
+
+// Phones that change the same product take turns.
+const MAX_ATTEMPTS = 15;
+const TRANSACTION_TIMEOUT_MS = 20 * SECOND;
+
+/**
+ * A transaction that starts no new attempt once the user has been told that
+ * it failed, where the SDK's own would go on trying.
+ */
+export function transact(
+  {db}: Backend,
+  work: (transaction: Transaction) => Promise<void>,
+) {
+  let abandoned = false;
+  async function attempt(transaction: Transaction) {
+    if (!abandoned) {
+      await work(transaction);
+    }
+    if (abandoned) {
+      throw new Refusal('common.refusals.offline');
+    }
+  }
+  return inTime(
+    runTransaction(db, attempt, {maxAttempts: MAX_ATTEMPTS}),
+    TRANSACTION_TIMEOUT_MS,
+  ).finally(() => (abandoned = true));
+}

@@ -9,7 +9,7 @@ import {
 import {SECOND} from '../../models/time';
 
 /** A server that is silent for this long counts as unreachable. */
-const PATIENCE_MS = 10 * SECOND;
+export const PATIENCE_MS = 10 * SECOND;
 
 const REASON_BY_ERROR: Partial<Record<string, RefusalCode>> = {
   unavailable: 'common.refusals.offline',
@@ -59,12 +59,19 @@ export function reasonOf(error: unknown): Reason {
   if (isReason(error)) {
     return error;
   }
+  // RTK Query abandons whatever is under way when the account changes.
+  if ((error as Partial<Error> | null)?.name === 'AbortError') {
+    return reason('common.refusals.signedOut');
+  }
   const known = error instanceof FirebaseError && reasonOfFirebase(error);
   if (!known) {
     console.error(error);
   }
   return known || reason('common.refusals.unexpected');
 }
+
+export const isDenied = (error: unknown) =>
+  error instanceof FirebaseError && error.code === 'permission-denied';
 
 export const isOffline = (failure: Reason | null | undefined) =>
   failure?.code === 'common.refusals.offline';

@@ -6,7 +6,6 @@ export {expect};
 
 export const test = base.extend({
   server: [
-     
     async ({}, provide) => {
       await provide(liveServer());
       await closeConnections();

@@ -1,20 +1,22 @@
 const presetResolver = require('@react-native/jest-preset/jest/resolver');
 const reanimatedResolver = require('react-native-reanimated/jest/resolver');
 
-const FIREBASE = /(^|node_modules\/)@?firebase/;
+const FOR_PHONES =
+  /(^|node_modules\/)(@?react-na(tive|vigation)|@shopify|@dr\.pogodin)/;
 
+// The rest resolve as in Node: Firebase's phone builds need XMLHttpRequest,
+// while its Node builds reach the emulators.
 module.exports = (request, options) =>
-  // Firebase's phone builds need XMLHttpRequest; its Node builds reach the emulators.
-  FIREBASE.test(request) || FIREBASE.test(options.basedir)
-    ? options.defaultResolver(request, {
-        ...options,
-        conditions: ['node', 'require', 'default'],
-      })
-    : presetResolver(request, {
+  FOR_PHONES.test(request) || FOR_PHONES.test(options.basedir)
+    ? presetResolver(request, {
         ...options,
         defaultResolver: (path, inner) =>
           reanimatedResolver(path, {
             ...inner,
             defaultResolver: options.defaultResolver,
           }),
+      })
+    : options.defaultResolver(request, {
+        ...options,
+        conditions: ['node', 'require', 'default'],
       });

@@ -14,6 +14,11 @@ import {newId} from './samples';
 
 configure({asyncUtilTimeout: 20_000});
 
+// The emulators answer when they will, so updates can't be wrapped in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 export const tap = async name =>
   fireEvent.press(
     (await screen.findAllByRole('button', {name, disabled: false})).at(-1),

@@ -1,5 +1,6 @@
 import {watchSignIn, watchUser} from '../../services/accounts.service';
 import {watchServerSilence} from '../../services/connection.service';
+import {PATIENCE_MS} from '../../services/failure.service';
 import {api} from '../api';
 import {serverFellSilent} from '../connection/connectionSlice';
 import type {Thunk} from '../thunk';
@@ -16,7 +17,9 @@ export const followSession =
     const stopUserListeners = () => userListeners.forEach(stop => stop());
     const reportSilence = () => dispatch(serverFellSilent());
 
+    const waiting = setTimeout(reportSilence, PATIENCE_MS);
     const stopSignIn = watchSignIn(backend, uid => {
+      clearTimeout(waiting);
       stopUserListeners();
       if (uid !== getState().session.uid) {
         dispatch(accountChanged(uid));
@@ -34,6 +37,7 @@ export const followSession =
     });
 
     return () => {
+      clearTimeout(waiting);
       stopSignIn();
       stopUserListeners();
     };

@@ -1,1 +1,30 @@
-export const compare = {};
+export const compare = {
+  title: 'Compare',
+  add: 'Add to compare',
+  added: 'Remove from compare',
+  open: 'Compare ({{count}})',
+  needsAnother: 'Pick one more to compare',
+  clear: 'Clear the comparison',
+  full: 'You can compare up to {{max}} products. Remove one first.',
+  remove: 'Remove {{name}}',
+  removeShort: 'Remove',
+  view: 'View',
+  viewNamed: 'View {{name}}',
+  empty: 'Pick 2 to 4 products',
+  emptyBody: 'Open a product and tap “Add to compare”.',
+  explore: 'Explore products',
+  cheapest: 'Cheapest per {{unit}}',
+  pack: 'pack',
+  saving:
+    'The cheapest saves {{amount}} per {{unit}} ({{percent}}%) against the next.',
+  tie: 'They cost the same per {{unit}}.',
+  unlike: 'These are sold in different measures, so they’re compared per pack.',
+  noRate: 'No rate from {{from}} to {{to}}, so it isn’t ranked.',
+  gone: '“{{name}}” is no longer on sale.',
+  rows: {
+    supplier: 'Supplier',
+    packPrice: 'Pack price',
+    unitPrice: 'Unit price',
+  },
+  noUnit: 'No pack size given',
+};

@@ -1,1 +1,106 @@
-export const requests = {};
+export const requests = {
+  title: {
+    buyer: 'My requests',
+    supplier: 'Incoming requests',
+  },
+  detail: 'Request {{number}}',
+  total: 'Total',
+  status: {
+    pending: 'Pending',
+    accepted: 'Accepted',
+    fulfilled: 'Fulfilled',
+    rejected: 'Rejected',
+    cancelled: 'Cancelled',
+  },
+  move: {
+    accept: 'Accept',
+    reject: 'Reject',
+    fulfil: 'Mark fulfilled',
+    cancel: 'Cancel request',
+  },
+  moved: {
+    accept: 'Request accepted, and stock lowered',
+    reject: 'Request rejected',
+    fulfil: 'Request fulfilled',
+    cancel: 'Request cancelled',
+  },
+  cancelTitle: 'Cancel this request?',
+  cancelBody: 'The supplier will no longer be able to accept it.',
+  cancelKeep: 'Keep it',
+  rejectTitle: 'Reject request',
+  reason: 'Reason',
+  reasonHint: 'The buyer will read it.',
+  reasons: {
+    stock: 'Not enough stock',
+    far: 'Too far to deliver',
+    closed: 'Closed that day',
+  },
+  note: 'Note',
+  notePlaceholder: 'Optional: delivery time, address…',
+  quantity: 'Quantity',
+  packsOf: 'Packs of {{pack}}',
+  overStock:
+    'The supplier has {{stock}} in stock. You can ask for more, but they must restock before accepting.',
+  send: 'Send request',
+  sent: 'Request sent to {{name}}',
+  view: 'View',
+  sentOn: 'Sent {{date}}',
+  changedOn: '{{status}} {{date}}',
+  frozen: 'Prices and rate were fixed when the request was sent.',
+  inYourCurrency: 'In your local currency',
+  moreLines_one: 'and {{count}} more product',
+  moreLines_other: 'and {{count}} more products',
+  deletedParty: 'Deleted account',
+  changed: {
+    title: 'The price has changed',
+    confirm: 'Send at the new price',
+    cancel: 'Don’t send',
+  },
+  empty: {
+    buyer: 'No requests yet',
+    supplier: 'No requests yet',
+  },
+  emptyBody: {
+    buyer: 'Open a product and tap “Request order”, or send a whole list.',
+    supplier:
+      'Publish products with a photo and stock, and nearby buyers will find them.',
+  },
+  emptyAction: {
+    buyer: 'Explore products',
+    supplier: 'Go to my catalog',
+  },
+  emptyStatus: 'No requests with this status',
+  showAll: 'Show all requests',
+  again: {
+    title: 'Order again',
+    intro: 'The same products from {{name}}, at today’s prices.',
+    same: 'Same price',
+    up: 'Up {{amount}}',
+    down: 'Down {{amount}}',
+    other: 'Pack or currency changed',
+    before: 'Last time: {{price}}',
+    gone: 'No longer on sale, so it’s left out',
+    out: 'Out of stock, so it’s left out',
+    quantity: 'Quantity of {{name}}',
+  },
+  refusals: {
+    already: {
+      pending: 'This request hasn’t been accepted yet.',
+      accepted: 'This request has already been accepted.',
+      fulfilled: 'This request has already been fulfilled.',
+      rejected: 'This request has already been rejected.',
+      cancelled: 'This request has been cancelled.',
+    },
+    stockTooLow:
+      'Not enough stock of “{{name}}”: {{wanted}} requested, {{stock}} in stock. Restock it or reject the request.',
+    productDeleted:
+      '“{{name}}” is no longer in your catalog, so this request can only be rejected.',
+    notOnSale: 'A product in this request is no longer on sale.',
+    outOfStock: '“{{name}}” is out of stock.',
+    mixedCurrencies:
+      'The supplier changed a product’s currency. Go back and review the request again.',
+    ownBusiness: 'You can’t order from your own business.',
+    supplierGone: 'This supplier isn’t taking requests.',
+    blocked: 'Requests between you and this supplier are blocked.',
+  },
+};

@@ -1,3 +1,35 @@
 import type {explore as english} from '../en/explore';
 
-export const explore: typeof english = {};
+export const explore: typeof english = {
+  search: 'Buscar productos',
+  nearby: 'Cerca de mí',
+  nearPlace: 'Cerca de {{place}}',
+  wholeCountry: 'Todo el país',
+  cheapestFirst: 'Más baratos',
+  offers: 'Ofertas',
+  clearRecent: 'Borrar búsquedas recientes',
+  empty: 'Ningún producto coincide: prueba en el mapa.',
+  openMap: 'Abrir el mapa',
+  searchCountry: 'Buscar en todo el país',
+  cut: 'Hay más de {{max}} resultados y solo se ordenan los primeros {{max}}. Agrega una palabra o una categoría para abarcarlos todos.',
+  product: {
+    title: 'Producto',
+    gone: 'Este producto ya no está a la venta',
+    findOthers: 'Buscar algo parecido',
+    photo: 'Foto {{number}} de {{count}}',
+    about: 'Sobre este producto',
+    soldBy: 'Vendido por',
+    addToList: 'Agregar a lista',
+    request: 'Hacer pedido',
+    own: 'Este es tu propio producto, como lo ven los compradores.',
+    offline: 'Sin conexión. Agrégalo a una lista y pídelo después.',
+  },
+  history: {
+    title: 'Precio en los últimos {{days}} días',
+    lowest: 'Mínimo',
+    now: 'Ahora',
+    steady: 'El precio regular es {{price}} desde el {{date}}.',
+    note: 'Precios regulares, sin promociones.',
+    chart: 'Gráfico del precio desde el {{date}}',
+  },
+};

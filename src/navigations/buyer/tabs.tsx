@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {lazy} from 'react';
 import type {BuyerTabRoutes} from '../../../models/routes';
+import {useUnseenAnswers} from '../../hooks/useRequestBadge';
 import {ExploreScreen} from '../../screens/explore/explore.screen';
 import {ListsScreen} from '../../screens/lists/lists.screen';
 import {ProfileScreen} from '../../screens/profile/profile.screen';
@@ -14,12 +15,19 @@ const MapScreen = lazy(async () => ({
 
 const Tabs = createBottomTabNavigator<BuyerTabRoutes>();
 
-export const BuyerTabs = () => (
-  <Tabs.Navigator {...navigatorProps} tabBar={renderTabBar}>
-    <Tabs.Screen name="Explore" component={ExploreScreen} />
-    <Tabs.Screen name="Map" component={MapScreen} />
-    <Tabs.Screen name="Lists" component={ListsScreen} />
-    <Tabs.Screen name="Requests" component={RequestsScreen} />
-    <Tabs.Screen name="Profile" component={ProfileScreen} />
-  </Tabs.Navigator>
-);
+export function BuyerTabs() {
+  const tabBarBadge = useUnseenAnswers();
+  return (
+    <Tabs.Navigator {...navigatorProps} tabBar={renderTabBar}>
+      <Tabs.Screen name="Explore" component={ExploreScreen} />
+      <Tabs.Screen name="Map" component={MapScreen} />
+      <Tabs.Screen name="Lists" component={ListsScreen} />
+      <Tabs.Screen
+        name="Requests"
+        component={RequestsScreen}
+        options={{tabBarBadge}}
+      />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

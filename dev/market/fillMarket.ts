@@ -1,0 +1,1 @@
+export async function fillMarket(_server: unknown, _stack: unknown) {}

@@ -1,0 +1,47 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import {Refusal} from '../../models/refusal';
+import type {Supplier} from '../../models/suppliers/supplier';
+import {products, suppliers} from '../core/collections';
+import type {Server} from '../core/server';
+
+const MAX_ATTEMPTS = 12;
+
+/**
+ * A transaction for work that depends on how many products a supplier has.
+ * Each writes the same document, so no two can both take the last place.
+ */
+export const withCatalogLock = <Result>(
+  server: Server,
+  supplierId: string,
+  work: (transaction: Transaction, supplier: Supplier) => Promise<Result>,
+) =>
+  server.db.runTransaction(
+    async transaction => {
+      const business = suppliers(server).doc(supplierId);
+      const lock = business.collection('locks').doc('catalog');
+      await transaction.get(lock);
+      const supplier = (await transaction.get(business)).data();
+      if (!supplier) {
+        throw new Refusal('common.refusals.needsBusiness');
+      }
+      const result = await work(transaction, supplier);
+      transaction.set(lock, {takenAt: new Date(server.now())});
+      return result;
+    },
+    {maxAttempts: MAX_ATTEMPTS},
+  );
+
+export const catalogOf = (server: Server, supplierId: string) =>
+  products(server).where('supplierId', '==', supplierId);
+
+export async function countProducts(
+  server: Server,
+  transaction: Transaction,
+  supplierId: string,
+  which: 'all' | 'published',
+) {
+  const catalog = catalogOf(server, supplierId);
+  const counted =
+    which === 'all' ? catalog : catalog.where('status', '==', which);
+  return (await transaction.get(counted.count())).data().count;
+}

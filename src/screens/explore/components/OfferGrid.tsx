@@ -1,0 +1,97 @@
+import {useCallback, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, useWindowDimensions} from 'react-native';
+import type {Point} from '../../../../models/geo/point';
+import type {Offer} from '../../../../models/listings/offer';
+import {CardList} from '../../../components/CardList';
+import {Loaded} from '../../../components/Loaded';
+import {useLook} from '../../../context/lookContext';
+import {offerOpened} from '../../../features/explore/exploreSlice';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import type {OfferResults} from '../../../hooks/useOfferSearch';
+import {useAppDispatch} from '../../../store';
+import {FLOATING_CLEARANCE, MAX_CONTENT_WIDTH} from '../../../theme/theme';
+import {CompareTray} from '../../compare/components/CompareTray';
+import {GridSkeleton} from '../skeleton';
+import {OfferCard} from './OfferCard';
+
+const NARROWEST_CARD = 170;
+
+interface Props {
+  results: OfferResults;
+  origin: Point | null;
+  header: ReactElement | null;
+  empty: ReactElement;
+  onOpen?(): void;
+}
+
+export function OfferGrid({results, origin, header, empty, onOpen}: Props) {
+  const {t} = useTranslation();
+  const {colors} = useLook();
+  const dispatch = useAppDispatch();
+  const {push} = useAppNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const [refreshing, setRefreshing] = useState(false);
+  const fitting = Math.floor(
+    Math.min(width, MAX_CONTENT_WIDTH) / (NARROWEST_CARD * fontScale),
+  );
+
+  const open = useCallback(
+    (offer: Offer) => {
+      onOpen?.();
+      dispatch(offerOpened(offer));
+      push('ProductDetail', {productId: offer.id});
+    },
+    [onOpen, dispatch, push],
+  );
+
+  async function refresh() {
+    setRefreshing(true);
+    await results.refresh();
+    setRefreshing(false);
+  }
+
+  return (
+    <>
+      <Loaded from={results} skeleton={<GridSkeleton />}>
+        {offers => (
+          <CardList
+            key={results.key}
+            data={offers}
+            numColumns={Math.max(2, fitting)}
+            renderItem={({item}) => (
+              <OfferCard
+                offer={item}
+                now={results.now}
+                origin={origin}
+                onOpen={open}
+              />
+            )}
+            ItemSeparatorComponent={null}
+            ListHeaderComponent={header}
+            ListHeaderComponentStyle={styles.header}
+            ListEmptyComponent={empty}
+            ListFooterComponent={
+              results.loadingMore ? (
+                <ActivityIndicator
+                  aria-label={t('common.loading')}
+                  color={colors.primary}
+                />
+              ) : null
+            }
+            onEndReached={results.showMore}
+            refreshing={refreshing}
+            onRefresh={refresh}
+            contentContainerStyle={styles.grid}
+          />
+        )}
+      </Loaded>
+      <CompareTray />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {paddingHorizontal: 10, paddingBottom: FLOATING_CLEARANCE},
+  header: {padding: 6, paddingTop: 10},
+});

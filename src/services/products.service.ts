@@ -1,0 +1,98 @@
+import {
+  doc,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  where,
+} from 'firebase/firestore';
+import {LOW_STOCK} from '../../models/products/product';
+import type {ProductDetails} from '../../models/products/schemas';
+import {isReason, Refusal} from '../../models/refusal';
+import type {Backend} from './backend.service';
+import {
+  products,
+  readCount,
+  transact,
+  watchAll,
+  watchOne,
+} from './documents.service';
+
+const newestFirst = () => orderBy('createdAt', 'desc');
+
+const CATALOG_FILTERS = {
+  all: () => [newestFirst()],
+  draft: () => [where('status', '==', 'draft'), newestFirst()],
+  low: () => [
+    where('stock', '>', 0),
+    where('stock', '<=', LOW_STOCK),
+    orderBy('stock'),
+  ],
+  out: () => [where('stock', '==', 0)],
+};
+
+export type CatalogFilter = keyof typeof CATALOG_FILTERS;
+
+const catalog = (backend: Backend, uid: string, filter: CatalogFilter) =>
+  query(
+    products(backend),
+    where('supplierId', '==', uid),
+    ...CATALOG_FILTERS[filter](),
+  );
+
+export const watchCatalog = (
+  backend: Backend,
+  uid: string,
+  filter: CatalogFilter,
+  count: number,
+) => watchAll(query(catalog(backend, uid, filter), limit(count)));
+
+export const watchWholeCatalog = (backend: Backend, uid: string) =>
+  watchAll(catalog(backend, uid, 'all'));
+
+export const countCatalog = (
+  backend: Backend,
+  uid: string,
+  filter: CatalogFilter,
+) => readCount(catalog(backend, uid, filter));
+
+export const watchProduct = (backend: Backend, id: string) =>
+  watchOne(doc(products(backend), id));
+
+export interface ProductEdit {
+  id: string;
+  /** Only what the supplier changed, so that nothing stale is written back. */
+  changes: Partial<ProductDetails & {status: 'draft'}>;
+  /** The stock that they were looking at. */
+  seenStock: number;
+}
+
+/** Refuses to change a stock that has moved since it was seen. Safe to repeat. */
+export const editProduct = (
+  backend: Backend,
+  {id, changes, seenStock}: ProductEdit,
+) =>
+  transact(backend, async transaction => {
+    const reference = doc(products(backend), id);
+    const stock = (await transaction.get(reference)).data()?.stock;
+    if (stock === undefined) {
+      throw new Refusal('common.refusals.notFound');
+    }
+    if (
+      changes.stock !== undefined &&
+      stock !== seenStock &&
+      stock !== changes.stock
+    ) {
+      throw new Refusal('products.refusals.stockMoved', {
+        seen: seenStock,
+        stock,
+      });
+    }
+    transaction.update(reference, {...changes, updatedAt: serverTimestamp()});
+  });
+
+/** The stock as it now is, if that is why an edit was refused. */
+export const movedStockOf = (failure: unknown) =>
+  isReason(failure) && failure.code === 'products.refusals.stockMoved'
+    ? Number(failure.params?.stock)
+    : null;
