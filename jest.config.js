@@ -45,6 +45,8 @@ const onPhone = platform =>
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: 2,
+  // RTK Query's cache timers would hold the process for half a minute.
+  forceExit: true,
   projects: [
     project('unit', ['unit']),
     project('cases', ['cases']),

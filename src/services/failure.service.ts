@@ -13,6 +13,7 @@ export const PATIENCE_MS = 10 * SECOND;
 
 const REASON_BY_ERROR: Partial<Record<string, RefusalCode>> = {
   unavailable: 'common.refusals.offline',
+  aborted: 'common.refusals.unexpected',
   'deadline-exceeded': 'common.refusals.offline',
   'permission-denied': 'common.refusals.notAllowed',
   unauthenticated: 'common.refusals.signedOut',
