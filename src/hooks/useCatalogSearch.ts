@@ -20,6 +20,13 @@ function keysOf(product: Product) {
   return keys;
 }
 
+export function matchingProducts(products: Product[], text: string) {
+  const keys = queryKeysOf(text);
+  return keys.length > 0
+    ? products.filter(product => matchesKeys(keysOf(product), keys))
+    : products;
+}
+
 /**
  * The supplier's own products by name or code. Drafts have no listing to
  * query, so it reads the whole catalog, and only once `active`.
@@ -29,11 +36,9 @@ export function useCatalogSearch(
   active: boolean,
 ): Loadable<Product[]> {
   const catalog = useLoadable(useWholeCatalogQuery(undefined, {skip: !active}));
-  const data = useMemo(() => {
-    const keys = queryKeysOf(text);
-    return keys.length > 0
-      ? catalog.data?.filter(product => matchesKeys(keysOf(product), keys))
-      : catalog.data;
-  }, [catalog.data, text]);
+  const data = useMemo(
+    () => catalog.data && matchingProducts(catalog.data, text),
+    [catalog.data, text],
+  );
   return {...catalog, data};
 }

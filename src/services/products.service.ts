@@ -6,6 +6,10 @@ import {
   serverTimestamp,
   where,
 } from 'firebase/firestore';
+import {
+  CATALOG_FILTERS,
+  type CatalogFilter,
+} from '../../models/products/catalogFilter';
 import {LOW_STOCK} from '../../models/products/product';
 import type {ProductDetails} from '../../models/products/schemas';
 import {isReason, Refusal} from '../../models/refusal';
@@ -20,7 +24,7 @@ import {
 
 const newestFirst = () => orderBy('createdAt', 'desc');
 
-const CATALOG_FILTERS = {
+const CONSTRAINTS = {
   all: () => [newestFirst()],
   draft: () => [where('status', '==', 'draft'), newestFirst()],
   low: () => [
@@ -31,13 +35,11 @@ const CATALOG_FILTERS = {
   out: () => [where('stock', '==', 0)],
 };
 
-export type CatalogFilter = keyof typeof CATALOG_FILTERS;
-
 const catalog = (backend: Backend, uid: string, filter: CatalogFilter) =>
   query(
     products(backend),
     where('supplierId', '==', uid),
-    ...CATALOG_FILTERS[filter](),
+    ...CONSTRAINTS[filter](),
   );
 
 export const watchCatalog = (
@@ -55,6 +57,16 @@ export const countCatalog = (
   uid: string,
   filter: CatalogFilter,
 ) => readCount(catalog(backend, uid, filter));
+
+export const countByFilter = async (backend: Backend, uid: string) =>
+  Object.fromEntries(
+    await Promise.all(
+      CATALOG_FILTERS.map(async filter => [
+        filter,
+        await countCatalog(backend, uid, filter),
+      ]),
+    ),
+  ) as Record<CatalogFilter, number>;
 
 export const watchProduct = (backend: Backend, id: string) =>
   watchOne(doc(products(backend), id));

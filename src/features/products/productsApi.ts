@@ -1,12 +1,13 @@
+import type {CatalogFilter} from '../../../models/products/catalogFilter';
 import type {NewProduct} from '../../../models/products/schemas';
 import {callAction} from '../../services/actions.service';
 import {
+  countByFilter,
   countCatalog,
   editProduct,
   watchCatalog,
   watchProduct,
   watchWholeCatalog,
-  type CatalogFilter,
   type ProductEdit,
 } from '../../services/products.service';
 import {api} from '../api';
@@ -16,6 +17,7 @@ export const {
   useCatalogQuery,
   useWholeCatalogQuery,
   useCatalogCountQuery,
+  useFilterCountsQuery,
   useProductQuery,
   useAddProductMutation,
   useEditProductMutation,
@@ -35,6 +37,9 @@ export const {
       fromService(({backend, uid}, filter: CatalogFilter) =>
         countCatalog(backend, uid, filter),
       ),
+    ),
+    filterCounts: build.query(
+      fromService(({backend, uid}) => countByFilter(backend, uid)),
     ),
     product: build.query(
       fromFeed(({backend}, id: string) => watchProduct(backend, id)),

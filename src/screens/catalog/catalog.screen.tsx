@@ -1,17 +1,107 @@
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {
+  CATALOG_FILTERS,
+  type CatalogFilter,
+} from '../../../models/products/catalogFilter';
+import type {Product} from '../../../models/products/product';
+import type {NamedAction} from '../../components/ActionMenu';
 import {AddButton} from '../../components/AddButton';
+import {CardList} from '../../components/CardList';
+import {Chip, ChipStrip} from '../../components/Chip';
+import {Column} from '../../components/layout';
+import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import {SearchBox} from '../../components/SearchBox';
+import {useFormat} from '../../context/localeContext';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {CatalogRow} from './components/CatalogRow';
+import {EmptyCatalog} from './components/EmptyCatalog';
+import {PlanUsage} from './components/PlanUsage';
+import {RestockSheet} from './components/RestockSheet';
+import {useCatalog} from './useCatalog';
+import {useAddProduct} from './useUpgradePrompt';
 
 export function CatalogScreen() {
   const {t} = useTranslation();
+  const format = useFormat();
   const {navigate} = useAppNavigation();
+  const [text, setText] = useState('');
+  const [filter, setFilter] = useState<CatalogFilter>('all');
+  const [restocked, setRestocked] = useState<Product | null>(null);
+  const {shown, counts, showMore} = useCatalog(
+    filter,
+    useDeferredValue(text),
+    false,
+  );
+
+  const add: NamedAction = {
+    icon: 'cube-outline',
+    label: t('products.add'),
+    onPress: useAddProduct(),
+  };
+  const importList: NamedAction = {
+    icon: 'document-attach-outline',
+    label: t('priceLists.import.title'),
+    onPress: () => navigate('ImportPriceList'),
+  };
+
+  function showAll() {
+    setText('');
+    setFilter('all');
+  }
+
   return (
-    <Screen title={t('common.tabs.Catalog')}>
+    <Screen
+      title={t('common.tabs.Catalog')}
+      search={
+        <SearchBox
+          label={t('priceLists.catalog.search')}
+          value={text}
+          onChange={setText}
+        />
+      }>
+      <ChipStrip first>
+        {CATALOG_FILTERS.map(each => (
+          <Chip
+            key={each}
+            role="radio"
+            label={t(`priceLists.catalog.filters.${each}`)}
+            count={counts && format.number(counts[each])}
+            chosen={each === filter}
+            onPress={() => setFilter(each)}
+          />
+        ))}
+      </ChipStrip>
+      <Column grow gap={0}>
+        <Loaded from={shown}>
+          {products => (
+            <CardList
+              key={filter}
+              data={products}
+              renderItem={({item}) => (
+                <CatalogRow product={item} onRestock={setRestocked} />
+              )}
+              ListHeaderComponent={<PlanUsage count={counts?.all} />}
+              ListEmptyComponent={
+                <EmptyCatalog
+                  add={add}
+                  importList={importList}
+                  onShowAll={text || filter !== 'all' ? showAll : undefined}
+                />
+              }
+              onEndReached={showMore}
+            />
+          )}
+        </Loaded>
+      </Column>
       <AddButton
-        label={t('products.add')}
-        onPress={() => navigate('ProductEditor')}
+        label={t('priceLists.catalog.add')}
+        actions={[importList, add]}
       />
+      {restocked && (
+        <RestockSheet product={restocked} onClose={() => setRestocked(null)} />
+      )}
     </Screen>
   );
 }
