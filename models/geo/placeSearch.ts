@@ -1,59 +1,104 @@
 import type {Place} from '../accounts/user';
-import {foldText} from '../text';
+import {unique} from '../collections';
+import {keyOf} from '../search/words';
+import {partsOf, placeNamesIn} from './addressNames';
+import {plainWords, type IndexedPlace, type PlaceIndex} from './placeIndex';
 import {distanceKm, type Point} from './point';
 
 const MAX_RESULTS = 8;
 
-/** Names are folded and padded with spaces, so `includes` finds whole words. */
-export type PlaceIndex = {place: Place; name: string; region: string}[];
+/** Two places this close can belong to one city. */
+export const SAME_CITY_KM = 40;
 
-const spaced = (text: string) =>
-  ` ${foldText(text.replace(/[.,;:#()/'’-]/g, ' '))} `;
-
-export const indexPlaces = (places: Place[]): PlaceIndex =>
-  places.map(place => ({
-    place,
-    name: spaced(place.name),
-    region: spaced(place.region),
-  }));
-
-/** Lower is better; null is no match. */
-function rankOf({name, region}: PlaceIndex[number], typed: string) {
-  const unfinished = typed.trimEnd();
-  const tests = [
-    name === typed,
-    name.startsWith(unfinished),
-    `${name}${region.trimStart()}`.startsWith(unfinished),
-    name.includes(unfinished),
-  ];
-  const rank = tests.indexOf(true);
-  return rank < 0 ? null : rank;
+function nearestFirst(entries: IndexedPlace[], anchors: Point[]) {
+  return entries
+    .map(entry => ({
+      ...entry,
+      km: Math.min(...anchors.map(anchor => distanceKm(anchor, entry.place))),
+    }))
+    .sort((a, b) => a.km - b.km || a.name.length - b.name.length);
 }
 
-/** Places by the start of their name, the nearest of any namesakes first. */
+/** What a name means: the one close by, else its region's capital, else any of them. */
+function meaningsOf(
+  index: PlaceIndex,
+  name: string,
+  anchors: Point[],
+  mayBeFar: (entry: IndexedPlace) => boolean,
+) {
+  const namesakes = index.byName.get(name) ?? [];
+  const [nearest] = nearestFirst(
+    [...namesakes, ...(index.byShortName.get(name) ?? [])],
+    anchors,
+  );
+  if (nearest && nearest.km <= SAME_CITY_KM) {
+    return [nearest];
+  }
+  const far = namesakes.filter(mayBeFar);
+  const capitals = far.filter(({region}) => keyOf(region) === keyOf(name));
+  return capitals.length > 0 ? capitals : far;
+}
+
+/**
+ * The smallest place that an address names, or several, nearest first, when
+ * nothing tells them apart. It reads from the widest name inwards, and passes
+ * over a name that lies outside the wider one.
+ */
+export function locateAddress(
+  index: PlaceIndex,
+  address: string,
+  near: Point | null,
+): Place[] {
+  const isRegion = (name: string) => Number(index.regions.has(name));
+  const [widest, ...inner] = unique(
+    placeNamesIn(index, address).reverse(),
+  ).sort((a, b) => isRegion(b) - isRegion(a));
+  const home = near ? [near] : [];
+  let found = widest ? meaningsOf(index, widest, home, () => true) : [];
+  for (const name of inner) {
+    const within = meaningsOf(
+      index,
+      name,
+      found.map(({place}) => place),
+      ({region}) => region === widest,
+    );
+    found = within.length > 0 ? within : found;
+  }
+  return nearestFirst(found, home).map(({place}) => place);
+}
+
+/** Best first: the whole name, its start, name and region, a later word. */
+function startingWith(index: PlaceIndex, typed: string, near: Point | null) {
+  const home = near ? [near] : [];
+  const calledSoHere = nearestFirst(
+    index.byShortName.get(typed) ?? [],
+    home,
+  ).filter(({km}) => km <= SAME_CITY_KM);
+  return [
+    [...(index.byName.get(typed) ?? []), ...calledSoHere],
+    index.all.filter(({name}) => name.startsWith(typed)),
+    index.all.filter(({name, region}) => `${name} ${region}`.startsWith(typed)),
+    index.all.filter(({name}) => name.includes(` ${typed}`)),
+  ]
+    .flatMap(rank => nearestFirst(rank, home))
+    .map(({place}) => place);
+}
+
+/** Suggestions for a name or an address as it is typed, the nearest namesake first. */
 export function searchPlaces(
   index: PlaceIndex,
   text: string,
   near: Point | null,
 ): Place[] {
-  const typed = spaced(text);
-  if (typed.trim() === '') {
+  const lastPart = partsOf(text).pop();
+  if (!lastPart) {
     return [];
   }
-  return index
-    .flatMap(entry => {
-      const rank = rankOf(entry, typed);
-      const {place} = entry;
-      return rank === null
-        ? []
-        : [{place, rank, away: near ? distanceKm(near, place) : 0}];
-    })
-    .sort(
-      (a, b) =>
-        a.rank - b.rank ||
-        a.away - b.away ||
-        a.place.name.length - b.place.name.length,
-    )
-    .slice(0, MAX_RESULTS)
-    .map(({place}) => place);
+  const found = [
+    ...startingWith(index, plainWords(text), near),
+    ...locateAddress(index, text, near),
+  ];
+  return unique(
+    found.length > 0 ? found : startingWith(index, lastPart, near),
+  ).slice(0, MAX_RESULTS);
 }

@@ -5,6 +5,11 @@ export interface Point {
   lng: number;
 }
 
+export interface Circle {
+  center: Point;
+  radiusKm: number;
+}
+
 export const EARTH_RADIUS_KM = 6371;
 
 export const pointFields = {
@@ -13,6 +18,23 @@ export const pointFields = {
 };
 
 export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+
+export const KM_PER_DEGREE = toRadians(EARTH_RADIUS_KM);
+
+export const kmPerDegreeEast = (lat: number) =>
+  KM_PER_DEGREE * Math.cos(toRadians(lat));
+
+/** The same meridian, from −180 up to 180. */
+export const wrapLng = (lng: number) => lng - 360 * Math.floor(lng / 360 + 0.5);
+
+/** Without whatever else a place or a supplier carries. */
+export const pointOf = ({lat, lng}: Point): Point => ({lat, lng});
+
+/** Takes the ground to be flat, which it is on the scale of a city. */
+export const moved = (from: Point, eastKm: number, northKm: number): Point => ({
+  lat: Math.max(-90, Math.min(90, from.lat + northKm / KM_PER_DEGREE)),
+  lng: wrapLng(from.lng + eastKm / kmPerDegreeEast(from.lat)),
+});
 
 /** Along the earth's surface, by the haversine formula. */
 export function distanceKm(from: Point, to: Point) {

@@ -1,5 +1,5 @@
 import type {Place} from '../../models/accounts/user';
-import {indexPlaces, type PlaceIndex} from '../../models/geo/placeSearch';
+import {indexPlaces, type PlaceIndex} from '../../models/geo/placeIndex';
 import {placeLoaders} from '../assets/places/loaders';
 
 let loaded: {country: string; index: PlaceIndex} | undefined;

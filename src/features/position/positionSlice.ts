@@ -38,19 +38,25 @@ export const {placeChosen} = positionSlice.actions;
 
 /** Asks for permission if need be. */
 export const readPosition =
-  (): Thunk<Promise<void>> =>
+  (): Thunk<Promise<PositionOutcome>> =>
   async (dispatch, _, {location}) => {
     dispatch(positionAsked());
-    dispatch(positionRead(await location.readPosition()));
+    return dispatch(positionRead(await location.readPosition())).payload;
+  };
+
+/** The first call since the app opened reads; the rest do nothing. */
+export const readPositionOnce =
+  (): Thunk<Promise<void>, {position: Position}> =>
+  async (dispatch, getState) => {
+    if (getState().position.status === 'unread') {
+      await dispatch(readPosition());
+    }
   };
 
 export const readPositionIfAllowed =
   (): Thunk<Promise<void>, {position: Position}> =>
-  async (dispatch, getState, {location}) => {
-    if (
-      (await location.isAllowed()) &&
-      getState().position.status === 'unread'
-    ) {
-      await dispatch(readPosition());
+  async (dispatch, _, {location}) => {
+    if (await location.isAllowed()) {
+      await dispatch(readPositionOnce());
     }
   };

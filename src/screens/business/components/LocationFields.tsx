@@ -1,21 +1,126 @@
-import type {Point} from '../../../../models/geo/point';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {placeAt} from '../../../../models/geo/placeIndex';
+import {locateAddress, SAME_CITY_KM} from '../../../../models/geo/placeSearch';
+import {distanceKm, pointOf, type Point} from '../../../../models/geo/point';
 import type {Business} from '../../../../models/suppliers/business';
+import {Button} from '../../../components/Button';
+import {Column} from '../../../components/layout';
+import {Notice} from '../../../components/Notice';
+import {PlaceOptions} from '../../../components/PlaceOptions';
 import {TextField} from '../../../components/TextField';
 import {useAccount} from '../../../context/accountContext';
+import {useFormat} from '../../../context/localeContext';
+import {useServices} from '../../../context/servicesContext';
 import type {Form} from '../../../hooks/useForm';
+import {usePlaceIndex} from '../../../hooks/usePlaceIndex';
+import {CentreNotice} from './CentreNotice';
+import {HereButton} from './HereButton';
+import {PinSheet} from './PinSheet';
 
 export type TypedBusiness = Omit<Business, 'position' | 'category'> & {
   position: Point | null;
   category: Business['category'] | '';
 };
 
+const theOnly = ([first, second]: Point[]) =>
+  first && !second ? pointOf(first) : null;
+
+/**
+ * The position follows the address until there is a pin. Any position that
+ * isn't the centre of a place in the table is a pin.
+ */
 export function LocationFields({form}: {form: Form<TypedBusiness>}) {
-  const {lat, lng} = useAccount().city;
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {MapSurface} = useServices();
+  const {city} = useAccount();
+  const [pinning, setPinning] = useState(false);
+  const {address, country, position} = form.values;
+  const index = usePlaceIndex(country);
+
+  const locate = (text: string) =>
+    index ? locateAddress(index, text, city) : [];
+  const named = locate(address);
+  const centre = index && position && placeAt(index, position);
+  const pin = centre ? null : position;
+  const [elsewhere] =
+    pin && named.every(place => distanceKm(pin, place) > SAME_CITY_KM)
+      ? named
+      : [];
+  const moveTo = (point: Point) => form.set({position: pointOf(point)});
+
+  // For an address that was there before its country's table was.
+  useEffect(() => {
+    const point = !position && theOnly(named);
+    if (point) {
+      moveTo(point);
+    }
+  });
+
+  const field = form.field('address');
   return (
-    <TextField
-      {...form.field('address')}
-      label="Address"
-      onChange={address => form.set({address, position: {lat, lng}})}
-    />
+    <Column gap={8}>
+      <TextField
+        {...field}
+        label={t('map.address.label')}
+        placeholder={t('map.address.placeholder')}
+        hint={
+          position
+            ? undefined
+            : t(named.length > 1 ? 'map.address.which' : 'map.address.hint')
+        }
+        error={field.error ?? form.field('position').error}
+        autoComplete="street-address"
+        autoCapitalize="words"
+        autoCorrect={false}
+        onChange={text =>
+          form.set({address: text, position: pin ?? theOnly(locate(text))})
+        }
+      />
+      {!position && named.length > 1 && (
+        <PlaceOptions places={named} onPick={moveTo} />
+      )}
+      {centre && <CentreNotice centre={centre} />}
+      {pin && !elsewhere && (
+        <Notice tone="success" text={t('map.address.pinned')} />
+      )}
+      {pin && elsewhere && (
+        <Notice
+          tone="warning"
+          text={t('map.address.pinIsFar', {
+            place: elsewhere.name,
+            distance: format.distance(distanceKm(pin, elsewhere)),
+          })}
+          action={{
+            label: t('map.address.moveTo', {place: elsewhere.name}),
+            onPress: () => moveTo(elsewhere),
+          }}
+        />
+      )}
+      {MapSurface ? (
+        <Button
+          small
+          look="tinted"
+          icon="location"
+          label={t(pin ? 'map.pin.move' : 'map.pin.set')}
+          onPress={() => {
+            Keyboard.dismiss();
+            setPinning(true);
+          }}
+        />
+      ) : (
+        <HereButton onFound={moveTo} />
+      )}
+      {MapSurface && pinning && (
+        <PinSheet
+          Surface={MapSurface}
+          start={position ?? named[0] ?? city}
+          onPick={moveTo}
+          onClose={() => setPinning(false)}
+        />
+      )}
+    </Column>
   );
 }

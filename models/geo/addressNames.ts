@@ -1,0 +1,66 @@
+// Finds the names of towns, districts and regions in a written address. Streets
+// are named after towns everywhere, so the street is taken out first.
+import {plainWords, withoutKind, type PlaceIndex} from './placeIndex';
+
+const LONGEST_NAME_WORDS = 7;
+
+const BEFORE_STREET =
+  'alameda|autopista|av|avd|avda|avenida|bulevar|calle|callejon|calzada|camino|carrera|carretera|cl|cll|cra|cruce|diagonal|edificio|entre|esq|esquina|galeria|jiron|jr|kr|malecon|mercado|ovalo|parque|pasaje|paseo|pje|plaza|prol|prolongacion|psje|rua|rue|transversal|urb|urbanizacion|via';
+const AFTER_STREET =
+  'ave|avenue|blvd|boulevard|dr|drive|highway|lane|rd|road|st|street|way';
+
+// "Av. 28 de Julio" runs up to its house number; "Lincoln Street" back to it.
+const NAMED_STREET = new RegExp(
+  `\\b(?:${BEFORE_STREET})\\b(?: \\d+ de\\b)?\\D*|\\D+ (?:${AFTER_STREET})\\b`,
+  'g',
+);
+// "Arequipa 1234". Five digits or more are a postcode.
+const BARE_STREET = /^[^\d,]+\d{1,4}(?!\d)/;
+
+/** Beside one of these, a known name is only a piece of an unknown one. */
+const JOINS_NEXT = /^(?:de|del|el|la|las|los|nueva|nuevo|new|san|santa|villa)$/;
+const JOINS_PREVIOUS = /^del?$/;
+
+export const partsOf = (address: string) =>
+  address
+    .split(/[,;()\n]|\s[-–—/]\s/)
+    .map(plainWords)
+    .filter(Boolean);
+
+const isKnown = ({byName, byShortName, regions}: PlaceIndex, name: string) =>
+  byName.has(name) || byShortName.has(name) || regions.has(name);
+
+function namesAmong(index: PlaceIndex, words: string[]) {
+  const names: string[] = [];
+  for (let start = 0; start < words.length; start++) {
+    let end = Math.min(words.length, start + LONGEST_NAME_WORDS);
+    while (end > start && !isKnown(index, words.slice(start, end).join(' '))) {
+      end--;
+    }
+    if (end > start) {
+      if (
+        !JOINS_NEXT.test(words[start - 1] ?? '') &&
+        !JOINS_PREVIOUS.test(words[end] ?? '')
+      ) {
+        names.push(words.slice(start, end).join(' '));
+      }
+      start = end - 1;
+    }
+  }
+  return names;
+}
+
+/** In the order in which they were written. */
+export function placeNamesIn(index: PlaceIndex, address: string) {
+  const parts = partsOf(address);
+  const withHouseNumber = parts.find(part => /\d/.test(part));
+  return parts.flatMap(part => {
+    if (index.byName.has(part)) {
+      return part;
+    }
+    const rest = part.replace(NAMED_STREET, ',');
+    return (part === withHouseNumber ? rest.replace(BARE_STREET, '') : rest)
+      .split(',')
+      .flatMap(run => namesAmong(index, withoutKind(run).match(/\S+/g) ?? []));
+  });
+}

@@ -1,0 +1,96 @@
+import {locateAddress, searchPlaces} from '../../models/geo/placeSearch';
+import {distanceKm} from '../../models/geo/point';
+import {loadPlaces} from '../../src/services/places.service';
+import {LIMA} from '../support/samples';
+
+const AREQUIPA = {lat: -16.4, lng: -71.54};
+const labelOf = ({name, region}) => `${name}, ${region}`;
+const locate = async (address, near = LIMA, country = 'PE') =>
+  locateAddress(await loadPlaces(country), address, near);
+const search = async (text, near = LIMA) =>
+  searchPlaces(await loadPlaces('PE'), text, near).map(labelOf);
+
+test.each([
+  ['Av. Larco 345, Miraflores, Lima', 'Miraflores'],
+  ['av larco 345 miraflores lima peru', 'Miraflores'],
+  ['AV. LARCO N° 345 - MIRAFLORES', 'Miraflores'],
+  ['Av. Larco 345, Miraflores 15074, Perú', 'Miraflores'],
+  ['Lima, Miraflores, Av. Larco 345', 'Miraflores'],
+  ['Av. 28 de Julio 500 Miraflores', 'Miraflores'],
+  ['Av. Arequipa 2450, San Isidro', 'San Isidro'],
+  ['Arequipa 2450, San Isidro', 'San Isidro'],
+  ['Av. Arequipa 1800, Lince, Lima', 'Lima'],
+  ['Mercado Central, Ayacucho 100, Lima 1', 'Lima'],
+  ['Jr. Huánuco s/n, Cercado de Lima', 'Lima'],
+  ['Av. Próceres 1200, San Juan de Lurigancho, Lima', 'Lima'],
+  ['Av. Benavides 4500, Surco, Lima', 'Santiago de Surco'],
+  ['Av. Aviación 2800, San Borja', 'San Francisco De Borja'],
+  ['Av. La Cultura 808, Santa Anita', 'Santa Anita - Los Ficus'],
+  ['Jr. Huaraz 1500, brena', 'Breña'],
+  ['Jesús María', 'Jesus Maria'],
+])('"%s" is %s, in Lima', async (address, name) => {
+  const places = await locate(address);
+  expect(places.map(place => place.name)).toEqual([name]);
+  expect(distanceKm(LIMA, places[0])).toBeLessThan(15);
+});
+
+test.each([
+  'Av. Arequipa',
+  'Av. Arequipa 1800',
+  'Arequipa 1800',
+  'Jirón Ayacucho 100',
+  'Av. Simón Bolívar 900',
+  'Jr. Puno 300 esquina con Ayacucho',
+  'San Juan de Miraflores',
+  'Puesto 14, pabellón B',
+  ' , ',
+])('"%s" names no place', async address => {
+  expect(await locate(address)).toEqual([]);
+});
+
+test.each([
+  ['PE', 'Calle Lima 200, Miraflores, Arequipa', 'Miraflores, Arequipa'],
+  ['PE', 'Av. El Sol 100, Cusco', 'Cusco, Cuzco Department'],
+  ['PE', 'Av. Grau 300, Huacho, Lima', 'Huacho, Lima region'],
+  ['PE', 'Jr. Pizarro 500, Trujillo, La Libertad', 'Trujillo, La Libertad'],
+  ['VE', 'Av. Francisco de Miranda, Chacao, Caracas', 'Chacao, Miranda'],
+  [
+    'AR',
+    'Av. Santa Fe 3200, Palermo, Buenos Aires',
+    'Palermo, Buenos Aires F.D.',
+  ],
+  ['CO', 'Cra. 7 # 32-16, Bogotá D.C.', 'Bogotá, Bogota D.C.'],
+  ['US', '120 Lincoln Street, Portland, Maine 04101', 'Portland, Maine'],
+])(
+  'in %s, "%s" is %s wherever the user is',
+  async (country, address, label) => {
+    expect((await locate(address, LIMA, country)).map(labelOf)).toEqual([
+      label,
+    ]);
+  },
+);
+
+test('a namesake close by is taken, and far ones are left for the user to choose', async () => {
+  const address = 'Calle Puno 10, Miraflores';
+  expect((await locate(address, AREQUIPA)).map(labelOf)).toEqual([
+    'Miraflores, Arequipa',
+  ]);
+  expect(await locate(address, {lat: -3.75, lng: -73.25})).toHaveLength(4);
+});
+
+test('suggestions put the nearest namesake first, and follow the typing', async () => {
+  expect((await search('miraflores'))[0]).toBe('Miraflores, Lima region');
+  expect((await search('MIRAF', AREQUIPA))[0]).toBe('Miraflores, Arequipa');
+  expect((await search('Miraflores, Areq'))[0]).toBe('Miraflores, Arequipa');
+  expect((await search('Av. Grau 300, Barran'))[0]).toBe(
+    'Barranco, Lima region',
+  );
+  expect((await search('Surco'))[0]).toBe('Santiago de Surco, Lima region');
+  expect((await search('Lima', null))[0]).toBe('Lima, Lima Province');
+  expect(await search('Av. Arequipa')).toEqual([]);
+  expect(await search('s')).toHaveLength(8);
+});
+
+test('a country without a table has no places', async () => {
+  expect(await locate('Lima', LIMA, 'ZZ')).toEqual([]);
+});
