@@ -107,6 +107,96 @@ service cloud.firestore {
         allow create, update: if writesAs(userId) && marksAccount(otherId);
         allow delete: if writesAs(userId);
       }
+
+      // A phone writes this and reads it back, to correct its own clock.
+      match /clock/server {
+        allow get: if isUser(userId);
+        allow create, update: if writesAs(userId) && request.resource.data == {'readAt': request.time};
+      }
+
+      // The last edit wins: a field changes only under a later stamp, which may
+      // be five minutes ahead at most. Repeating a write changes nothing.
+      function isLastEdit(field, stamps, before) {
+        return stamps[field] == before.get(field, -1)
+          ? keeps(field)
+          : stamps[field] is int && stamps[field] > before.get(field, -1)
+            && stamps[field] <= request.time.toMillis() + 300000;
+      }
+
+      // Lists and items are never removed, only marked, so that a phone that
+      // was away learns of it. `syncedAt` is what the phones pull by.
+      function isSynced(data, before, fields, unstamped) {
+        return hasFields(data, fields.concat(unstamped)) && hasFields(data.updatedAt, fields)
+          && data.syncedAt == request.time
+          && data.deleted is bool && isLastEdit('deleted', data.updatedAt, before)
+          && data.position > -1000000000 && data.position < 1000000000
+          && isLastEdit('position', data.updatedAt, before);
+      }
+
+      match /lists/{listId} {
+        function isList(list, before) {
+          return isSynced(list, before, ['name', 'budget', 'currency', 'position', 'deleted'],
+              ['updatedAt', 'syncedAt'])
+            && isText(list.name, 1, 60) && isLastEdit('name', list.updatedAt, before)
+            && (list.budget == null || isMoney(list.budget, 0.01, 9999999999999))
+            && isLastEdit('budget', list.updatedAt, before)
+            && isCurrency(list.currency) && isLastEdit('currency', list.updatedAt, before);
+        }
+
+        allow read: if isUser(userId);
+        allow create: if writesAs(userId) && isList(request.resource.data, {});
+        allow update: if writesAs(userId) && keeps('currency')
+          && isList(request.resource.data, resource.data.updatedAt);
+      }
+
+      match /listItems/{itemId} {
+        function isId(value) {
+          return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+        }
+
+        function isAmount(amount) {
+          return amount == null
+            || amount.size() == 2 && isDecimal(amount['size'], 3, 100000)
+              && amount.unit.matches('kg|g|lb|l|ml|m|piece|dozen');
+        }
+
+        function isLink(link) {
+          return link == null
+            || link.size() == 5 && isId(link.productId) && isId(link.supplierId) && isAmount(link.pack)
+              && isText(link.productName, 1, 120) && isText(link.supplierName, 1, 60);
+        }
+
+        function isPurchase(purchase) {
+          return purchase.size() == 3 && isLink(purchase.link) && isDecimal(purchase.quantity, 2, 9999)
+            && (purchase.estPrice == null || isMoney(purchase.estPrice, 0, 9999999999999));
+        }
+
+        function isBasketChoice(choice) {
+          return choice == null || choice == {'kind': 'leftOut'}
+            || choice.size() == 2 && choice.kind == 'pinned' && isId(choice.productId);
+        }
+
+        function isItem(item, before) {
+          let stamps = item.updatedAt;
+          return isSynced(item, before,
+              ['label', 'purchase', 'count', 'wanted', 'bought', 'basketChoice', 'position', 'deleted'],
+              ['listId', 'updatedAt', 'syncedAt'])
+            && isText(item.label, 1, 120) && isLastEdit('label', stamps, before)
+            && isPurchase(item.purchase) && isLastEdit('purchase', stamps, before)
+            && item.count.size() == 2 && isDecimal(item.count.quantity, 2, 9999) && isAmount(item.count.pack)
+            && isLastEdit('count', stamps, before)
+            && isAmount(item.wanted) && isLastEdit('wanted', stamps, before)
+            && item.bought is bool && isLastEdit('bought', stamps, before)
+            && isBasketChoice(item.basketChoice) && isLastEdit('basketChoice', stamps, before);
+        }
+
+        allow read: if isUser(userId);
+        allow create: if writesAs(userId)
+          && isId(request.resource.data.listId) && request.resource.data.listId != itemId
+          && isItem(request.resource.data, {});
+        allow update: if writesAs(userId) && keeps('listId')
+          && isItem(request.resource.data, resource.data.updatedAt);
+      }
     }
 
     match /suppliers/{supplierId} {

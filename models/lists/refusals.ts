@@ -1,1 +1,8 @@
-export type ListRefusal = never;
+export type ListRefusal =
+  | 'tooManyLists'
+  | 'tooManyItems'
+  | 'tooManyItemsInAll'
+  | 'listGone'
+  | 'itemGone'
+  | 'noName'
+  | 'unreadable';

@@ -1,0 +1,57 @@
+import {changedFields} from '../collections';
+import {samePack, type Amount} from '../products/pack';
+import type {ItemFields} from './list';
+
+type Purchase = Pick<ItemFields, 'link' | 'estPrice' | 'quantity'>;
+
+/**
+ * An item as the fields that merge one by one. A price travels with its link.
+ * A quantity names the pack that it counts, and gives way to the one in
+ * `purchase` if another phone has since chosen a different pack.
+ */
+export type ItemValues = Omit<ItemFields, keyof Purchase> & {
+  purchase: Purchase;
+  count: Pick<Purchase, 'quantity'> & {pack: Amount | null};
+};
+
+export const valuesOfItem = ({
+  label,
+  wanted,
+  bought,
+  position,
+  basketChoice,
+  link,
+  estPrice,
+  quantity,
+}: ItemFields): ItemValues => ({
+  label,
+  wanted,
+  bought,
+  position,
+  basketChoice,
+  purchase: {link, estPrice, quantity},
+  count: {quantity, pack: link?.pack ?? null},
+});
+
+export const itemOfValues = ({
+  purchase,
+  count,
+  ...plain
+}: ItemValues): ItemFields => ({
+  ...plain,
+  ...purchase,
+  quantity: (samePack(count.pack, purchase.link?.pack ?? null)
+    ? count
+    : purchase
+  ).quantity,
+});
+
+/** The fewest values that make these changes, so other phones' edits stand. */
+export function valuesToChange(item: ItemFields, changes: Partial<ItemFields>) {
+  const edited = {...item, ...changes};
+  const before = valuesOfItem(item);
+  return changedFields(
+    {...before, purchase: {...before.purchase, quantity: edited.quantity}},
+    valuesOfItem(edited),
+  );
+}

@@ -1,0 +1,68 @@
+import type {Decimal} from '../money/decimal';
+import type {Amount} from '../products/pack';
+
+export const MAX_LISTS = 100;
+export const MAX_LIST_ITEMS = 500;
+/** Keeps one account to half of the 6 MB that Android gives the app's storage. */
+export const MAX_ITEMS_IN_ALL = 4000;
+export const MAX_LIST_NAME = 60;
+export const QUANTITY_RANGE = {min: 0.01, max: 9999};
+export const QUANTITY_PLACES = 2;
+/** The dearest product at the highest rate that a supplier can set. */
+export const MAX_LIST_AMOUNT = 9_999_999_999_999;
+
+export interface ShoppingList {
+  id: string;
+  name: string;
+  budget: Decimal | null;
+  /** Of the budget and of every price in the list. It never changes. */
+  currency: string;
+  /** The highest is shown first. */
+  position: number;
+}
+
+export interface ProductLink {
+  productId: string;
+  productName: string;
+  supplierId: string;
+  supplierName: string;
+  pack: Amount | null;
+}
+
+export type BasketChoice =
+  {kind: 'pinned'; productId: string} | {kind: 'leftOut'};
+
+export interface ListItem {
+  id: string;
+  listId: string;
+  label: string;
+  /** What `estPrice` is multiplied by: packs, when the item is linked. */
+  quantity: Decimal;
+  /** How much is needed in all, such as 2.5 kg. Never a count of packs. */
+  wanted: Amount | null;
+  /** For one, in the list's currency. Null when it isn't known. */
+  estPrice: Decimal | null;
+  link: ProductLink | null;
+  bought: boolean;
+  /** The lowest is shown first. */
+  position: number;
+  basketChoice: BasketChoice | null;
+}
+
+export type ItemFields = Omit<ListItem, 'id' | 'listId'>;
+export type ItemEdit = Pick<ListItem, 'id'> & Partial<ItemFields>;
+export type NewItem = Pick<ItemFields, 'label'> & Partial<ItemFields>;
+
+export interface ListWithItems {
+  list: ShoppingList;
+  items: ListItem[];
+}
+
+export const BLANK_ITEM: Omit<ItemFields, 'label' | 'position'> = {
+  quantity: '1',
+  wanted: null,
+  estPrice: null,
+  link: null,
+  bought: false,
+  basketChoice: null,
+};

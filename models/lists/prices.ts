@@ -1,0 +1,81 @@
+import Big from 'big.js';
+import {indexById} from '../collections';
+import {quoteOffer, type Offer} from '../listings/offer';
+import {subtractMoney} from '../money/decimal';
+import {measured, measureOf, samePack} from '../products/pack';
+import type {Instant} from '../time';
+import {QUANTITY_RANGE, type ListItem} from './list';
+import {sumItems} from './totals';
+
+/** An item's link and price. The offer must be in the list's currency. */
+export const linkedTo = (offer: Offer, now: Instant) => ({
+  link: {
+    productId: offer.id,
+    productName: offer.name,
+    supplierId: offer.supplierId,
+    supplierName: offer.supplierName,
+    pack: offer.pack,
+  },
+  estPrice: quoteOffer(offer, now).local,
+});
+
+export type Shortage = 'gone' | 'outOfStock';
+
+export interface PriceMove {
+  before: ListItem;
+  after: ListItem;
+}
+
+/** When a pack changes size, the whole packs that cover the same amount. */
+function packsToday({link, quantity, wanted}: ListItem, {pack}: Offer) {
+  const needed =
+    wanted ??
+    (link?.pack && {
+      ...link.pack,
+      size: Big(link.pack.size).times(quantity).toFixed(),
+    });
+  if (!pack || !needed || measureOf(needed.unit) !== measureOf(pack.unit)) {
+    return quantity;
+  }
+  const packs = measured(needed).div(measured(pack)).round(0, Big.roundUp);
+  return String(Math.min(packs.toNumber(), QUANTITY_RANGE.max));
+}
+
+function moveOf(
+  before: ListItem,
+  offer: Offer,
+  now: Instant,
+): PriceMove | null {
+  const after = {...before, ...linkedTo(offer, now)};
+  if (!samePack(before.link?.pack ?? null, offer.pack)) {
+    return {before, after: {...after, quantity: packsToday(before, offer)}};
+  }
+  // With no rate, the buyer's own estimate stands.
+  return after.estPrice === null || after.estPrice === before.estPrice
+    ? null
+    : {before, after};
+}
+
+/** What has become of the products behind these items. */
+export function checkPrices(items: ListItem[], offers: Offer[], now: Instant) {
+  const offerById = indexById(offers);
+  const shortages: Partial<Record<string, Shortage>> = {};
+  const moves: PriceMove[] = [];
+  for (const item of items) {
+    const offer = item.link && offerById[item.link.productId];
+    if (offer && offer.stock > 0) {
+      const move = moveOf(item, offer, now);
+      moves.push(...(move ? [move] : []));
+    } else if (item.link) {
+      shortages[item.id] = offer ? 'outOfStock' : 'gone';
+    }
+  }
+  return {shortages, moves};
+}
+
+/** How much the planned total rises if these moves are taken. */
+export const riseOf = (moves: PriceMove[]) =>
+  subtractMoney(
+    sumItems(moves.map(move => move.after)),
+    sumItems(moves.map(move => move.before)),
+  );

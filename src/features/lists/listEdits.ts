@@ -1,0 +1,142 @@
+// Every way to change a list. Each takes effect at once, signal or not, or
+// throws a Refusal and changes nothing.
+import {v4 as randomId} from 'uuid';
+import {indexById} from '../../../models/collections';
+import {
+  itemCreation,
+  listCreation,
+  type Change,
+} from '../../../models/lists/documents';
+import {valuesToChange} from '../../../models/lists/itemValues';
+import {checkItems, checkRoom} from '../../../models/lists/limits';
+import {
+  BLANK_ITEM,
+  type ItemEdit,
+  type NewItem,
+} from '../../../models/lists/list';
+import {positionAfter} from '../../../models/lists/order';
+import type {ListDetails} from '../../../models/lists/schemas';
+import {Refusal} from '../../../models/refusal';
+import {copyAt} from '../../sync/ledger';
+import {withEdits} from '../../sync/merge';
+import type {Thunk} from '../thunk';
+import {ledgerChanged, type WithLists} from './listsSlice';
+import {selectList, selectLists} from './listViews';
+
+type Edit<Result = void> = Thunk<Result, WithLists>;
+type Undo = () => void;
+
+const record =
+  (changes: Change[]): Edit =>
+  (dispatch, getState) => {
+    const {ledger} = getState().lists;
+    if (!ledger) {
+      throw new Refusal('lists.refusals.unreadable');
+    }
+    const real = changes.filter(({values}) => Object.keys(values).length > 0);
+    dispatch(ledgerChanged(withEdits(ledger, real, Date.now())));
+  };
+
+const recordWithUndo =
+  (changes: Change[], reverse: Change[]): Edit<Undo> =>
+  (dispatch, getState) => {
+    dispatch(record(changes));
+    return () => {
+      // A toast's button can outlast the account that it was shown to.
+      const {ledger} = getState().lists;
+      if (ledger) {
+        dispatch(record(reverse.filter(change => copyAt(ledger, change))));
+      }
+    };
+  };
+
+function existingList(state: WithLists, listId: string) {
+  const view = selectList(state, listId);
+  if (!view) {
+    throw new Refusal('lists.refusals.listGone');
+  }
+  return view;
+}
+
+function creationsOf(listId: string, items: NewItem[], lastPosition = 0) {
+  checkItems(items);
+  let position = lastPosition;
+  return items.map(item => {
+    const id = randomId();
+    position = positionAfter(position, id);
+    return itemCreation({...BLANK_ITEM, ...item, id, listId, position});
+  });
+}
+
+const markDeleted = (listId: string, ids: string[]) => {
+  const marks = (deleted: boolean) =>
+    ids.map(id => ({listId, id, values: {deleted}}));
+  return recordWithUndo(marks(true), marks(false));
+};
+
+export const listEdits = {
+  /** Returns the new list's id. */
+  createList:
+    (
+      {name, budget, currency}: ListDetails,
+      items: NewItem[] = [],
+    ): Edit<string> =>
+    (dispatch, getState) => {
+      const lists = selectLists(getState());
+      checkRoom(lists, null, items.length);
+      const id = randomId();
+      const position = positionAfter(lists[0]?.list.position ?? 0, id);
+      dispatch(
+        record([
+          listCreation({id, name, budget, currency, position}),
+          ...creationsOf(id, items),
+        ]),
+      );
+      return id;
+    },
+
+  editList:
+    (id: string, values: Partial<Omit<ListDetails, 'currency'>>): Edit =>
+    (dispatch, getState) => {
+      existingList(getState(), id);
+      dispatch(record([{id, listId: id, values}]));
+    },
+
+  deleteList: (id: string) => markDeleted(id, [id]),
+
+  addItems:
+    (listId: string, items: NewItem[]): Edit =>
+    (dispatch, getState) => {
+      const target = existingList(getState(), listId);
+      checkRoom(selectLists(getState()), target, items.length);
+      const last = target.items[target.items.length - 1];
+      dispatch(record(creationsOf(listId, items, last?.position)));
+    },
+
+  /** One edit for each item. Those for items deleted meanwhile are skipped. */
+  editItems:
+    (listId: string, edits: ItemEdit[]): Edit<Undo> =>
+    (dispatch, getState) => {
+      checkItems(edits);
+      const items = indexById(existingList(getState(), listId).items);
+      const changes: Change[] = [];
+      const reverse: Change[] = [];
+      for (const {id, ...fields} of edits) {
+        const item = items[id];
+        if (item) {
+          changes.push({listId, id, values: valuesToChange(item, fields)});
+          reverse.push({
+            listId,
+            id,
+            values: valuesToChange({...item, ...fields}, item),
+          });
+        }
+      }
+      if (edits.length > 0 && changes.length === 0) {
+        throw new Refusal('lists.refusals.itemGone');
+      }
+      return dispatch(recordWithUndo(changes, reverse));
+    },
+
+  deleteItems: markDeleted,
+};
