@@ -1,3 +1,13 @@
-import type {Area} from '../core/area';
+import {touches, type Area} from '../core/area';
+import {syncAllPins, syncPin} from './syncTiles';
 
-export const mapArea: Area = {actions: {}};
+const SHOWN_ON_PIN = ['name', 'category', 'lat', 'lng', 'plan', 'published'];
+
+export const mapArea: Area = {
+  actions: {},
+  triggers: {
+    supplierWritten: async (server, change) =>
+      touches(change, SHOWN_ON_PIN) && syncPin(server, change.id),
+  },
+  rebuild: syncAllPins,
+};

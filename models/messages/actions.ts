@@ -1,3 +1,7 @@
-export interface MessageActions {}
+import type {Report} from './report';
 
-export type MessageRefusal = never;
+export interface MessageActions {
+  reportAccount: {input: Report; result: null};
+}
+
+export type MessageRefusal = 'notDelivered';
