@@ -1,7 +1,9 @@
 import {createFunctions} from './createFunctions';
+import {liveStores} from './plans/stores/liveStores';
+import {storeReceipts} from './plans/stores/storeReceipts';
 
 export const caserito = createFunctions(() => ({
   rateFeedUrl: process.env.RATE_FEED_URL || null,
-  receipts: null,
+  receipts: storeReceipts(process.env, liveStores),
   media: null,
 }));

@@ -1,1 +1,21 @@
-export const localReceipts = null;
+import type {ReceiptChecker} from '../../functions/plans/receiptChecker';
+import {expiryOf, readLocalToken} from './localToken';
+
+export const localReceipts: ReceiptChecker = {
+  reviewerIds: [],
+  async check(storeToken, now) {
+    const purchase = readLocalToken(storeToken);
+    return (
+      purchase && {
+        // One subscription an account, which each new token replaces.
+        purchaseId: purchase.accountToken,
+        replaces: null,
+        accountToken: purchase.accountToken,
+        plan: purchase.plan,
+        status: purchase.renews ? 'active' : 'cancelled',
+        expiresAt: expiryOf(purchase, now),
+        isTest: false,
+      }
+    );
+  },
+};

@@ -1,3 +1,42 @@
-export interface PlanActions {}
+import {object} from 'yup';
+import {textField} from '../fields';
+import type {NewPromotion} from '../promotions/schemas';
+import type {PlanChange, Subscription} from './subscription';
 
-export type PlanRefusal = never;
+export const MAX_STORE_TOKEN = 2000;
+
+export const purchaseSchema = object({storeToken: textField(MAX_STORE_TOKEN)});
+
+export interface PlanStanding {
+  /** The UUID that this account's purchases must carry. */
+  accountToken: string;
+  /** The one that sets the plan. */
+  subscription: Subscription | null;
+  /** Kept until the supplier dismisses it. */
+  change: PlanChange | null;
+}
+
+type NoInput = Record<never, never>;
+
+export interface PlanActions {
+  readPlan: {input: NoInput; result: PlanStanding};
+  claimPurchase: {input: {storeToken: string}; result: Subscription};
+  dismissPlanChange: {input: NoInput; result: null};
+  createPromotion: {input: NewPromotion; result: null};
+  endPromotion: {input: {id: string}; result: null};
+}
+
+export type PlanRefusal =
+  | 'needsPaidPlan'
+  | 'purchasesUnavailable'
+  | 'purchaseFailed'
+  | 'purchasePending'
+  | 'storeUnreachable'
+  | 'unknownPurchase'
+  | 'otherAccount'
+  | 'testPurchase'
+  | 'alreadyPromoted'
+  | 'endsBeforeStart'
+  | 'endsInThePast'
+  | 'endsTooLate'
+  | 'discountedToNothing';

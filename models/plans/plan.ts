@@ -13,3 +13,10 @@ export const PRODUCT_LIMIT = {
 /** How many more products the plan takes, beside the `count` it has. */
 export const roomLeft = (plan: Plan, count: number) =>
   Math.max(0, (PRODUCT_LIMIT[plan] ?? Infinity) - count);
+
+export const PAID_PLANS: readonly PaidPlan[] = ['gold', 'diamond'];
+
+/** Promotions and detailed statistics come with any paid plan. */
+export const isPaid = (plan: Plan) => plan !== 'free';
+
+export const rankOf = (plan: Plan) => PLANS.indexOf(plan);

@@ -1,0 +1,102 @@
+import {findConversion, rateOf} from '../../models/money/conversion';
+import {
+  isAllIn,
+  sumByProduct,
+  sumOf,
+  type Amounts,
+} from '../../models/statistics/tally';
+import type {Supplier} from '../../models/suppliers/supplier';
+import {currentRates, products} from '../core/collections';
+import type {Server} from '../core/server';
+import {readPresent, soldIn, viewsBookOf, type SalesBook} from './books';
+
+const RANKED = 5;
+
+/** The products whose scores add up highest, under their present names. */
+async function rank(
+  server: Server,
+  scores: [productId: string, score: number][],
+) {
+  const totals = new Map<string, number>();
+  scores.forEach(([id, score]) =>
+    totals.set(id, (totals.get(id) ?? 0) + score),
+  );
+  const top = [...totals]
+    .sort(
+      ([id, score], [otherId, other]) =>
+        other - score || (id < otherId ? -1 : 1),
+    )
+    .slice(0, RANKED);
+  const highest = top[0]?.[1] || 1;
+  const named = await readPresent(
+    products(server),
+    top.map(([id]) => id),
+  );
+  return top.map(([id, score]) => ({
+    score,
+    product: {
+      id,
+      name: named.find(each => each.id === id)?.name ?? null,
+      share: score / highest,
+    },
+  }));
+}
+
+/** Today's rates only put sales in other currencies in order; no amount shown is converted. */
+export async function readTopProducts(
+  server: Server,
+  supplier: Supplier,
+  book: SalesBook,
+  sheetIds: string[],
+) {
+  const {localCurrency} = supplier;
+  const sold = (await readPresent(book.sheets, sheetIds)).flatMap(soldIn);
+  const table = sold.every(([, , sales]) => isAllIn(localCurrency, sales))
+    ? undefined
+    : (await currentRates(server).get()).data();
+  const rateFrom = (currency: string) =>
+    currency === localCurrency
+      ? 1
+      : Number(
+          rateOf(
+            findConversion(
+              currency,
+              localCurrency,
+              table?.rates ?? {},
+              supplier,
+            ),
+          ),
+        );
+  const worthOf = (sales: Amounts) =>
+    sumOf(
+      Object.entries(sales).map(
+        ([currency, amount]) => Number(amount) * rateFrom(currency),
+      ),
+    );
+
+  const top = await rank(
+    server,
+    sold.map(([id, , sales]) => [id, worthOf(sales)]),
+  );
+  return top.flatMap(({product}) =>
+    sumByProduct(sold.filter(([id]) => id === product.id)).map(
+      ([, packs, sales]) => ({...product, packs, sales}),
+    ),
+  );
+}
+
+export async function readMostViewed(
+  server: Server,
+  supplierId: string,
+  sheetIds: string[],
+) {
+  const sheets = await readPresent(
+    viewsBookOf(server, supplierId).sheets,
+    sheetIds,
+  );
+  const top = await rank(
+    server,
+    sheets.flatMap(sheet => Object.entries(sheet.views)),
+  );
+  return top.map(({product, score}) => ({...product, views: score}));
+}
