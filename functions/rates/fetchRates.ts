@@ -1,10 +1,20 @@
 import pRetry from 'p-retry';
 import {mergeRates, readRateFeed} from '../../models/rates/feed';
-import {DAY, SECOND, utcDayOf} from '../../models/time';
+import {DAY, SECOND, utcDayOf, type Instant} from '../../models/time';
 import {currentRates} from '../core/collections';
 import type {Server} from '../core/server';
 
 const PATIENCE = {timeoutMs: 15 * SECOND, retries: 3, firstWaitMs: 2 * SECOND};
+
+async function askFeed(url: string, timeoutMs: number, now: Instant) {
+  const response = await fetch(url, {signal: AbortSignal.timeout(timeoutMs)});
+  const feed = response.ok && readRateFeed(await response.json());
+  // A date in the future would outrank every later reply.
+  if (!feed || feed.date > utcDayOf(now + DAY)) {
+    throw new Error(`It answered ${response.status} with no usable rates`);
+  }
+  return feed;
+}
 
 /** Throws if the feed fails, which leaves the last rates and their dates. */
 export async function fetchRates(
@@ -17,19 +27,10 @@ export async function fetchRates(
   }
 
   const feed = await pRetry(
-    async () => {
-      const response = await fetch(url, {
-        signal: AbortSignal.timeout(timeoutMs),
-      });
-      const read = response.ok && readRateFeed(await response.json());
-      // A date in the future would outrank every later reply.
-      if (!read || read.date > utcDayOf(server.now() + DAY)) {
-        throw new Error(
-          `The rate feed answered ${response.status} with no usable rates`,
-        );
-      }
-      return read;
-    },
+    () =>
+      askFeed(url, timeoutMs, server.now()).catch((cause: unknown) => {
+        throw new Error('The rate feed could not be read', {cause});
+      }),
     {retries, minTimeout: firstWaitMs},
   );
 

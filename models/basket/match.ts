@@ -1,0 +1,109 @@
+import {
+  amountKeyOf,
+  isNumber,
+  isStopWord,
+  keyOf,
+  wordsOf,
+} from '../search/words';
+import {
+  ABSENCES,
+  ALTERATIONS,
+  CONTAINERS,
+  ENGLISH_MARKS,
+  ENGLISH_QUALITIES,
+  GOODS,
+  LINKS,
+  ORDINARY_SOURCES,
+  PLAIN_KINDS,
+} from './vocabulary';
+
+interface Word {
+  key: string;
+  /** The "de", "con" or "for" that opens its phrase; null in the first phrase. */
+  link: string | null;
+  opensPhrase: boolean;
+}
+
+/** A name or a list item as words that carry meaning, without its amounts. */
+function readName(text: string): Word[] {
+  const words: Word[] = [];
+  let link: string | null = null;
+  let opensPhrase = true;
+  wordsOf(text).forEach((word, index, all) => {
+    if (LINKS.has(word)) {
+      // "Saco de arroz" and "2 kg de arroz" begin at "arroz".
+      const isPrelude =
+        ['de', 'of'].includes(word) &&
+        words.every(({key}) => CONTAINERS.has(key));
+      link = isPrelude ? null : word;
+      opensPhrase = true;
+    } else if (
+      !isStopWord(word) &&
+      !isNumber(word) &&
+      !amountKeyOf(all[index - 1] ?? '', word)
+    ) {
+      words.push({key: keyOf(word), link, opensPhrase});
+      opensPhrase = false;
+    }
+  });
+  // In "Bolsa de basura" the bag is the thing, but in "Bolsa de arroz" it is not.
+  const contents = words.filter(({key}) => !CONTAINERS.has(key));
+  const [first] = contents;
+  return first?.link === null &&
+    first.opensPhrase &&
+    (GOODS.has(first.key) || first === words[0])
+    ? contents
+    : words;
+}
+
+/** The noun that says what the thing is: the first in Spanish, the last in English. */
+function nounOf(words: Word[]) {
+  const phrase = words.filter(({link}) => link === null).map(({key}) => key);
+  const isEnglish = phrase.some(key => ENGLISH_MARKS.has(key));
+  return isEnglish
+    ? phrase.filter(key => !ENGLISH_QUALITIES.has(key)).pop()
+    : phrase[0];
+}
+
+/** The whole words that a name needs, the noun first. */
+export function soughtKeys(label: string) {
+  const words = readName(label);
+  const noun = nounOf(words);
+  return [...new Set([...(noun ? [noun] : []), ...words.map(({key}) => key)])];
+}
+
+const isAbsent = ({link}: Word) => link !== null && ABSENCES.has(link);
+
+function makesItAnotherThing(word: Word, noun: string) {
+  const {key, link, opensPhrase} = word;
+  if (ALTERATIONS.has(key)) {
+    return true;
+  }
+  const isOrdinary =
+    isAbsent(word) ||
+    PLAIN_KINDS.has(key) ||
+    ORDINARY_SOURCES.get(noun)?.has(key);
+  return !isOrdinary && (GOODS.has(key) || (link !== null && opensPhrase));
+}
+
+/**
+ * Whether a product is the thing that a list item means, rather than one that
+ * only mentions it. When in doubt it is not: the buyer can still pick it.
+ */
+export function isTheThing(label: string, productName: string) {
+  const sought = readName(label);
+  const named = readName(productName);
+  const noun = nounOf(sought);
+  const isSame = (a: Word, b: Word) =>
+    a.key === b.key && isAbsent(a) === isAbsent(b);
+  return (
+    noun !== undefined &&
+    noun === nounOf(named) &&
+    sought.every(word => named.some(each => isSame(word, each))) &&
+    named.every(
+      word =>
+        sought.some(each => isSame(word, each)) ||
+        !makesItAnotherThing(word, noun),
+    )
+  );
+}
