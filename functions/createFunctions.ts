@@ -14,18 +14,15 @@ type TriggerName = keyof typeof WATCHED_DOCUMENTS;
 
 /**
  * The deployed functions, which an entry exports as the group `caserito`.
- * `readServices` runs at the first call, when the `secrets` that it needs
- * have reached the environment.
+ * `readServices` runs at the first call, since a deploy loads this file
+ * without the environment.
  */
-export function createFunctions(
-  readServices: () => ServerServices,
-  secrets: string[] = [],
-) {
+export function createFunctions(readServices: () => ServerServices) {
   let connected: Server | undefined;
   const server = () => (connected ??= connectServer(readServices()));
 
   const act = onCall<Call>(
-    {memory: '1GiB', timeoutSeconds: 120, secrets},
+    {memory: '1GiB', timeoutSeconds: 120},
     async ({auth, data}) => {
       const identity = auth
         ? {id: auth.uid, signedInAt: auth.token.auth_time * SECOND}
@@ -60,12 +57,9 @@ export function createFunctions(
     ([name, {cron, run}]) =>
       [
         name,
-        onSchedule(
-          {...background, schedule: cron, retryCount: 3, secrets},
-          async () => {
-            await run(server());
-          },
-        ),
+        onSchedule({...background, schedule: cron, retryCount: 3}, async () => {
+          await run(server());
+        }),
       ] as const,
   );
 

@@ -1,7 +1,9 @@
-import {indexById, unique} from '../../models/collections';
+import type {Transaction} from 'firebase-admin/firestore';
+import {chunked, indexById, unique} from '../../models/collections';
 import {Refusal} from '../../models/refusal';
 import {changedLines} from '../../models/requests/draft';
 import {freezeRequest} from '../../models/requests/freeze';
+import {stands} from '../../models/requests/request';
 import type {Order} from '../../models/requests/schemas';
 import type {Caller} from '../core/area';
 import {
@@ -12,6 +14,30 @@ import {
   suppliers,
 } from '../core/collections';
 import type {Server} from '../core/server';
+
+/** Firestore takes no more in one `array-contains-any` filter. */
+const MAX_ANY_VALUES = 30;
+
+/** Two phones can send one list, each unaware of the other. */
+async function refuseSentItems(
+  server: Server,
+  transaction: Transaction,
+  buyer: Caller,
+  itemIds: string[],
+) {
+  const earlier = await Promise.all(
+    chunked(itemIds, MAX_ANY_VALUES).map(ids =>
+      transaction.get(
+        requests(server)
+          .where('buyerId', '==', buyer.id)
+          .where('listItemIds', 'array-contains-any', ids),
+      ),
+    ),
+  );
+  if (earlier.some(({docs}) => docs.some(each => stands(each.data())))) {
+    throw new Refusal('requests.refusals.itemsAlreadySent');
+  }
+}
 
 /** The app makes the id, so a double tap or a retry finds the first request. */
 export async function sendRequest(server: Server, buyer: Caller, order: Order) {
@@ -28,6 +54,9 @@ export async function sendRequest(server: Server, buyer: Caller, order: Order) {
     if (sent) {
       return {sent: true, request: sent};
     }
+
+    const {listItemIds} = order;
+    await refuseSentItems(server, transaction, buyer, listItemIds ?? []);
 
     const [business, rateTable, ordered, blocks] = await Promise.all([
       transaction.get(suppliers(server).doc(order.supplierId)),
@@ -59,7 +88,10 @@ export async function sendRequest(server: Server, buyer: Caller, order: Order) {
     });
     const asSeen = changedLines(order, request).length === 0;
     if (asSeen) {
-      transaction.create(reference, request);
+      transaction.create(
+        reference,
+        listItemIds ? {...request, listItemIds} : request,
+      );
     }
     return {sent: asSeen, request};
   });

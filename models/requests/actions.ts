@@ -12,6 +12,7 @@ export type RequestRefusal =
   | 'stockTooLow'
   | 'productDeleted'
   | 'notOnSale'
+  | 'itemsAlreadySent'
   | 'outOfStock'
   | 'mixedCurrencies'
   | 'ownBusiness'

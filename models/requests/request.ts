@@ -47,6 +47,8 @@ export interface OrderRequest {
   /** Why the supplier rejected it. */
   reason: string | null;
   lines: OrderLine[];
+  /** The items of the buyer's list that it was made from, if any. */
+  listItemIds?: string[];
   currency: string;
   totalOriginal: Decimal;
   localCurrency: string;
@@ -59,6 +61,10 @@ export interface OrderRequest {
   /** When the status last changed. */
   updatedAt: Instant;
 }
+
+/** A rejected or cancelled request frees its list items to be sent again. */
+export const stands = ({status}: Pick<OrderRequest, 'status'>) =>
+  status !== 'rejected' && status !== 'cancelled';
 
 /** Short enough to read out over the phone. */
 export const requestNumber = (id: string) => `#${id.slice(0, 6).toUpperCase()}`;

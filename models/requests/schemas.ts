@@ -7,6 +7,7 @@ import {
   tooMany,
   wholeField,
 } from '../fields';
+import {MAX_LIST_ITEMS} from '../lists/list';
 import {packField} from '../products/schemas';
 import {MAX_REQUEST_LINES, PACKS_RANGE} from './request';
 
@@ -25,6 +26,7 @@ export const orderSchema = object({
   note,
   currency: currencyField(),
   localCurrency: currencyField(),
+  listItemIds: array(idField()).max(MAX_LIST_ITEMS, tooMany(MAX_LIST_ITEMS)),
   lines: array(
     object({
       productId: idField(),

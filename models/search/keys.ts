@@ -15,20 +15,23 @@ export interface SearchKeys {
   whole: Record<string, boolean>;
 }
 
+const prefixesOf = (word: string) =>
+  Array.from(word, (_, end) => word.slice(0, end + 1));
+
 export function searchKeysOf(name: string): SearchKeys {
   const words = wordsOf(name).map(word => word.slice(0, LONGEST_WORD));
-  const meaningful = words.filter(word => !isStopWord(word));
-  const indexed = meaningful.length > 0 ? meaningful : words;
+  const amounts = words.flatMap(
+    (word, index) => amountKeyOf(word, words[index + 1]) ?? [],
+  );
   const whole = new Set([
-    ...indexed.map(keyOf),
-    ...words.flatMap(
-      (word, index) => amountKeyOf(word, words[index + 1]) ?? [],
-    ),
+    ...words.filter(word => !isStopWord(word)).map(keyOf),
+    ...amounts,
   ]);
   // Each prefix is folded by itself: "ac" sounds like "ak", but "ace" like "ase".
-  const prefixes = indexed.flatMap(word =>
-    Array.from(word, (_, end) => keyOf(word.slice(0, end + 1))),
-  );
+  const prefixes = [
+    ...words.flatMap(prefixesOf).map(keyOf),
+    ...amounts.flatMap(prefixesOf),
+  ];
   const keys = unique([...whole, ...prefixes]);
   return {
     starts: Object.fromEntries(keys.map(key => [key, true])),

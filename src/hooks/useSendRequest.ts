@@ -9,6 +9,7 @@ interface Envelope {
   /** The same on a retry, so that it makes one request. */
   id: string;
   note: string;
+  listItemIds?: string[];
 }
 
 /**

@@ -95,6 +95,8 @@ export const requests = {
       'Not enough stock of “{{name}}”: {{wanted}} requested, {{stock}} in stock. Restock it or reject the request.',
     productDeleted:
       '“{{name}}” is no longer in your catalog, so this request can only be rejected.',
+    itemsAlreadySent:
+      'Some of these items were already sent. Check what is left.',
     notOnSale: 'A product in this request is no longer on sale.',
     outOfStock: '“{{name}}” is out of stock.',
     mixedCurrencies:

@@ -98,6 +98,8 @@ export const requests: typeof english = {
       'No hay stock suficiente de «{{name}}»: piden {{wanted}} y tienes {{stock}}. Repón o rechaza el pedido.',
     productDeleted:
       '«{{name}}» ya no está en tu catálogo, así que solo puedes rechazar este pedido.',
+    itemsAlreadySent:
+      'Algunos de estos artículos ya se enviaron. Revisa lo que queda.',
     notOnSale: 'Un producto de este pedido ya no está a la venta.',
     outOfStock: '«{{name}}» está agotado.',
     mixedCurrencies:
