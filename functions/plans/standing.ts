@@ -27,6 +27,7 @@ export async function readPlan(
   const {accountToken, change = null} = account.data() ?? {};
   return {
     accountToken: accountToken ?? (await issueAccountToken(server, id)),
+    takesPurchases: server.receipts !== null,
     subscription:
       leadingOf(
         held.docs.map(each => each.data()),

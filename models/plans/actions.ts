@@ -3,13 +3,15 @@ import {textField} from '../fields';
 import type {NewPromotion} from '../promotions/schemas';
 import type {PlanChange, Subscription} from './subscription';
 
-export const MAX_STORE_TOKEN = 2000;
+const MAX_STORE_TOKEN = 2000;
 
 export const purchaseSchema = object({storeToken: textField(MAX_STORE_TOKEN)});
 
 export interface PlanStanding {
   /** The UUID that this account's purchases must carry. */
   accountToken: string;
+  /** False while the server has no store to ask, so that nobody pays for nothing. */
+  takesPurchases: boolean;
   /** The one that sets the plan. */
   subscription: Subscription | null;
   /** Kept until the supplier dismisses it. */

@@ -1,1 +1,73 @@
-export const dashboard = {};
+export const dashboard = {
+  waiting_one: '{{total}} request is waiting',
+  waiting_other: '{{total}} requests are waiting',
+  waitingHint: 'Review and answer',
+  lowStock: 'Low stock',
+  left_one: '{{count}} left',
+  left_other: '{{count}} left',
+  restock: 'Restock {{name}}: {{left}}',
+  moreInCatalog: 'More in the catalog',
+  steps: {
+    title: 'Steps to your first sale',
+    done: 'Done',
+    visible: 'Show your business',
+    visibleHint: 'It’s hidden from buyers now',
+    publish: 'Publish your products',
+    publishHint: 'Add one, or import your price list',
+    accept: 'Accept a request',
+    acceptHint: 'Buyers nearby find you and send them',
+    fulfil: 'Deliver it',
+    fulfilHint: 'Mark it fulfilled, and it counts as a sale',
+  },
+  performance: 'Performance',
+  periods: {
+    week: '7 days',
+    month: '30 days',
+    quarter: '90 days',
+    year: '12 months',
+  },
+  figures: {
+    sales: 'Sales',
+    requests: 'Requests',
+    fulfilled: 'Fulfilled',
+    views: 'Views',
+    conversion: 'Conversion',
+  },
+  salesIn: 'Sales ({{currency}})',
+  asPriced: 'Before conversion: {{amounts}}',
+  otherCurrencies:
+    'Sales from before a change of currency, or made with no exchange rate, stay in their own currency.',
+  explained:
+    'Changes are against {{span}}. Conversion is requests for every 100 product views.',
+  change: {
+    none: 'No change',
+    percent: '{{by}}%',
+    points: '{{by}} pts',
+  },
+  chart: {
+    day: {
+      title: 'Day by day',
+      back: 'Previous day',
+      forward: 'Next day',
+    },
+    month: {
+      title: 'Month by month',
+      back: 'Previous month',
+      forward: 'Next month',
+    },
+    empty:
+      'Nothing to chart in this period. Requests and sales appear here as they come.',
+    thousands: '{{figure}}k',
+    millions: '{{figure}}M',
+  },
+  topProducts: 'Top products',
+  mostViewed: 'Most viewed',
+  sold_one: '{{total}} sold',
+  sold_other: '{{total}} sold',
+  deletedProduct: 'Deleted product',
+  locked: {
+    period: 'Free shows up to 30 days',
+    figures: 'Views, conversion and trends',
+    body: 'Gold and Diamond add product views, conversion rate, 90 days, 12 months and the change from the period before.',
+  },
+};

@@ -11,6 +11,7 @@ import {Bone, Skeleton} from '../../components/Skeleton';
 import {Txt} from '../../components/Txt';
 import {useAccount} from '../../context/accountContext';
 import {useShowTab, type ScreenProps} from '../../hooks/useAppNavigation';
+import {useCountView} from '../../hooks/useCountView';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useNow} from '../../hooks/useNow';
 import {useLiveOffer} from '../../hooks/useOffers';
@@ -67,6 +68,7 @@ export function ProductDetailScreen({route}: ScreenProps<'ProductDetail'>) {
   const showTab = useShowTab();
   const now = useNow();
   const live = useLiveOffer(route.params.productId);
+  useCountView(route.params.productId);
   return (
     <Screen
       title={t('explore.product.title')}
