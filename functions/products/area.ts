@@ -1,10 +1,14 @@
 import type {ProductActions} from '../../models/products/actions';
-import {
-  newProductSchema,
-  productIdsSchema,
-} from '../../models/products/schemas';
+import {changesSchema, selectionSchema} from '../../models/products/bulk';
+import {newProductSchema} from '../../models/products/schemas';
 import type {Area} from '../core/area';
-import {createProduct, deleteProducts, publishProducts} from './catalog';
+import {
+  changeProducts,
+  createProduct,
+  deleteProducts,
+  publishProducts,
+  unpublishProducts,
+} from './catalog';
 
 const bySupplier = {access: 'supplier', perMinute: 120} as const;
 
@@ -17,12 +21,23 @@ export const productsArea: Area<keyof ProductActions> = {
     },
     publishProducts: {
       ...bySupplier,
-      schema: productIdsSchema,
+      schema: selectionSchema,
       run: publishProducts,
+    },
+    unpublishProducts: {
+      ...bySupplier,
+      schema: selectionSchema,
+      run: unpublishProducts,
+    },
+    changeProducts: {
+      ...bySupplier,
+      perMinute: 30,
+      schema: changesSchema,
+      run: changeProducts,
     },
     deleteProducts: {
       ...bySupplier,
-      schema: productIdsSchema,
+      schema: selectionSchema,
       run: deleteProducts,
     },
   },

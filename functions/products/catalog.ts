@@ -1,13 +1,19 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {unique} from '../../models/collections';
+import {chunked, unique} from '../../models/collections';
 import {PRODUCT_LIMIT, roomLeft} from '../../models/plans/plan';
+import {
+  hasValues,
+  type ChangeOutcome,
+  type ProductChange,
+} from '../../models/products/bulk';
 import type {Product} from '../../models/products/product';
 import type {NewProduct} from '../../models/products/schemas';
 import {Refusal} from '../../models/refusal';
 import type {Supplier} from '../../models/suppliers/supplier';
 import type {Caller} from '../core/area';
-import {products, readEach} from '../core/collections';
+import {listings, products, readEach} from '../core/collections';
 import type {Server} from '../core/server';
+import {bulkWriter, PRODUCTS_A_COMMIT} from './bulkWrite';
 import {countProducts, withCatalogLock} from './catalogLock';
 
 /** Those of `ids` that exist. One that is someone else's refuses the lot. */
@@ -26,7 +32,7 @@ async function readOwn(
   return found;
 }
 
-async function checkRoom(
+export async function checkRoom(
   server: Server,
   transaction: Transaction,
   {id, plan}: Supplier,
@@ -77,26 +83,70 @@ export async function createProduct(
   return null;
 }
 
-export async function publishProducts(
-  server: Server,
-  caller: Caller,
-  {ids}: {ids: string[]},
-) {
-  await withCatalogLock(server, caller.id, async (transaction, supplier) => {
-    const own = await readOwn(server, transaction, caller, ids);
-    if (own.length === 0) {
+const setStatus =
+  (status: Product['status']) =>
+  async (server: Server, caller: Caller, {ids}: {ids: string[]}) => {
+    let found = 0;
+    for (const some of chunked(ids, PRODUCTS_A_COMMIT)) {
+      found += await withCatalogLock(
+        server,
+        caller.id,
+        async (transaction, supplier) => {
+          const own = await readOwn(server, transaction, caller, some);
+          const due = own.filter(product => product.status !== status);
+          if (status === 'published') {
+            await checkRoom(server, transaction, supplier, status, due.length);
+          }
+          await bulkWriter(server, transaction, supplier).update(
+            due.map(product => ({...product, status})),
+          );
+          return own.length;
+        },
+      );
+    }
+    if (found === 0) {
       throw new Refusal('common.refusals.notFound');
     }
-    const drafts = own.filter(product => product.status === 'draft');
-    await checkRoom(server, transaction, supplier, 'published', drafts.length);
-    for (const {id} of drafts) {
-      transaction.update(products(server).doc(id), {
-        status: 'published',
-        updatedAt: new Date(server.now()),
-      });
-    }
-  });
-  return null;
+    return null;
+  };
+
+export const publishProducts = setStatus('published');
+export const unpublishProducts = setStatus('draft');
+
+export async function changeProducts(
+  server: Server,
+  caller: Caller,
+  {changes}: {changes: ProductChange[]},
+): Promise<ChangeOutcome> {
+  let changed = 0;
+  for (const some of chunked(changes, PRODUCTS_A_COMMIT)) {
+    changed += await withCatalogLock(
+      server,
+      caller.id,
+      async (transaction, supplier) => {
+        const own = await readOwn(
+          server,
+          transaction,
+          caller,
+          some.map(({id}) => id),
+        );
+        const byId = new Map(own.map(product => [product.id, product]));
+        const edited: Product[] = [];
+        let doneBefore = 0;
+        for (const {id, from, to} of some) {
+          const product = byId.get(id);
+          if (product && hasValues(product, to)) {
+            doneBefore++;
+          } else if (product && hasValues(product, from)) {
+            edited.push({...product, ...to});
+          }
+        }
+        await bulkWriter(server, transaction, supplier).update(edited);
+        return doneBefore + edited.length;
+      },
+    );
+  }
+  return {changed, skipped: changes.length - changed};
 }
 
 export const removePhotos = (server: Server, owners: Product[]) =>
@@ -111,11 +161,16 @@ export async function deleteProducts(
   caller: Caller,
   {ids}: {ids: string[]},
 ) {
-  await server.db.runTransaction(async transaction => {
-    const own = await readOwn(server, transaction, caller, ids);
-    // Photos first: once the product is gone, nothing remembers their keys.
-    await removePhotos(server, own);
-    own.forEach(({id}) => transaction.delete(products(server).doc(id)));
-  });
+  for (const some of chunked(ids, PRODUCTS_A_COMMIT)) {
+    await server.db.runTransaction(async transaction => {
+      const own = await readOwn(server, transaction, caller, some);
+      // Photos first: once the product is gone, nothing remembers their keys.
+      await removePhotos(server, own);
+      for (const {id} of own) {
+        transaction.delete(products(server).doc(id));
+        transaction.delete(listings(server).doc(id));
+      }
+    });
+  }
   return null;
 }

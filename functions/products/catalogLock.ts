@@ -6,6 +6,24 @@ import type {Server} from '../core/server';
 
 const MAX_ATTEMPTS = 12;
 
+const queuesByServer = new WeakMap<Server, Map<string, Promise<unknown>>>();
+
+/** Within one instance a supplier's calls wait in line, which beats fighting over the lock. */
+function inTurn<Result>(
+  server: Server,
+  supplierId: string,
+  work: () => Promise<Result>,
+) {
+  const queues =
+    queuesByServer.get(server) ?? new Map<string, Promise<unknown>>();
+  queuesByServer.set(server, queues);
+  const turn = (queues.get(supplierId) ?? Promise.resolve()).then(work, work);
+  queues.set(supplierId, turn);
+  return turn.finally(
+    () => queues.get(supplierId) === turn && queues.delete(supplierId),
+  );
+}
+
 /**
  * A transaction for work that depends on how many products a supplier has.
  * Each writes the same document, so no two can both take the last place.
@@ -15,20 +33,22 @@ export const withCatalogLock = <Result>(
   supplierId: string,
   work: (transaction: Transaction, supplier: Supplier) => Promise<Result>,
 ) =>
-  server.db.runTransaction(
-    async transaction => {
-      const business = suppliers(server).doc(supplierId);
-      const lock = business.collection('locks').doc('catalog');
-      await transaction.get(lock);
-      const supplier = (await transaction.get(business)).data();
-      if (!supplier) {
-        throw new Refusal('common.refusals.needsBusiness');
-      }
-      const result = await work(transaction, supplier);
-      transaction.set(lock, {takenAt: new Date(server.now())});
-      return result;
-    },
-    {maxAttempts: MAX_ATTEMPTS},
+  inTurn(server, supplierId, () =>
+    server.db.runTransaction(
+      async transaction => {
+        const business = suppliers(server).doc(supplierId);
+        const lock = business.collection('locks').doc('catalog');
+        await transaction.get(lock);
+        const supplier = (await transaction.get(business)).data();
+        if (!supplier) {
+          throw new Refusal('common.refusals.needsBusiness');
+        }
+        const result = await work(transaction, supplier);
+        transaction.set(lock, {takenAt: new Date(server.now())});
+        return result;
+      },
+      {maxAttempts: MAX_ATTEMPTS},
+    ),
   );
 
 export const catalogOf = (server: Server, supplierId: string) =>

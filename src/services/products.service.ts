@@ -6,6 +6,7 @@ import {
   serverTimestamp,
   where,
 } from 'firebase/firestore';
+import type {ProductChange} from '../../models/products/bulk';
 import {
   CATALOG_FILTERS,
   type CatalogFilter,
@@ -13,6 +14,8 @@ import {
 import {LOW_STOCK} from '../../models/products/product';
 import type {ProductDetails} from '../../models/products/schemas';
 import {isReason, Refusal} from '../../models/refusal';
+import {SECOND} from '../../models/time';
+import {callAction} from './actions.service';
 import type {Backend} from './backend.service';
 import {
   products,
@@ -108,3 +111,16 @@ export const movedStockOf = (failure: unknown) =>
   isReason(failure) && failure.code === 'products.refusals.stockMoved'
     ? Number(failure.params?.stock)
     : null;
+
+/** How long to wait for a call that writes `count` products. The server gives up at two minutes. */
+export const patienceFor = (count: number) =>
+  Math.min(20 + count / 30, 130) * SECOND;
+
+export const actOnProducts = (
+  backend: Backend,
+  verb: 'publish' | 'unpublish' | 'delete',
+  ids: string[],
+) => callAction(backend, `${verb}Products`, {ids}, patienceFor(ids.length));
+
+export const changeProducts = (backend: Backend, changes: ProductChange[]) =>
+  callAction(backend, 'changeProducts', {changes}, patienceFor(changes.length));

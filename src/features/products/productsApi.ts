@@ -1,7 +1,10 @@
+import type {ProductChange} from '../../../models/products/bulk';
 import type {CatalogFilter} from '../../../models/products/catalogFilter';
 import type {NewProduct} from '../../../models/products/schemas';
 import {callAction} from '../../services/actions.service';
 import {
+  actOnProducts,
+  changeProducts,
   countByFilter,
   countCatalog,
   editProduct,
@@ -22,6 +25,8 @@ export const {
   useAddProductMutation,
   useEditProductMutation,
   usePublishProductsMutation,
+  useUnpublishProductsMutation,
+  useChangeProductsMutation,
   useRemoveProductsMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -54,12 +59,22 @@ export const {
     ),
     publishProducts: build.mutation(
       fromService(({backend}, ids: string[]) =>
-        callAction(backend, 'publishProducts', {ids}),
+        actOnProducts(backend, 'publish', ids),
+      ),
+    ),
+    unpublishProducts: build.mutation(
+      fromService(({backend}, ids: string[]) =>
+        actOnProducts(backend, 'unpublish', ids),
+      ),
+    ),
+    changeProducts: build.mutation(
+      fromService(({backend}, changes: ProductChange[]) =>
+        changeProducts(backend, changes),
       ),
     ),
     removeProducts: build.mutation(
       fromService(({backend}, ids: string[]) =>
-        callAction(backend, 'deleteProducts', {ids}),
+        actOnProducts(backend, 'delete', ids),
       ),
     ),
   }),

@@ -15,11 +15,15 @@ import {Screen} from '../../components/Screen';
 import {SearchBox} from '../../components/SearchBox';
 import {useFormat} from '../../context/localeContext';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {CatalogActions} from './components/CatalogActions';
 import {CatalogRow} from './components/CatalogRow';
 import {EmptyCatalog} from './components/EmptyCatalog';
 import {PlanUsage} from './components/PlanUsage';
 import {RestockSheet} from './components/RestockSheet';
+import {SelectionBar} from './components/SelectionBar';
 import {useCatalog} from './useCatalog';
+import {useOwnQuotes} from './useOwnQuotes';
+import {useSelection} from './useSelection';
 import {useAddProduct} from './useUpgradePrompt';
 
 export function CatalogScreen() {
@@ -29,10 +33,12 @@ export function CatalogScreen() {
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<CatalogFilter>('all');
   const [restocked, setRestocked] = useState<Product | null>(null);
-  const {shown, counts, showMore} = useCatalog(
+  const selection = useSelection();
+  const quoteOf = useOwnQuotes();
+  const {shown, all, counts, showMore} = useCatalog(
     filter,
     useDeferredValue(text),
-    false,
+    selection.ids !== null,
   );
 
   const add: NamedAction = {
@@ -54,6 +60,16 @@ export function CatalogScreen() {
   return (
     <Screen
       title={t('common.tabs.Catalog')}
+      actions={<CatalogActions selection={selection} />}
+      footer={
+        selection.ids && (
+          <SelectionBar
+            selection={selection}
+            all={all}
+            shown={shown.data ?? []}
+          />
+        )
+      }
       search={
         <SearchBox
           label={t('priceLists.catalog.search')}
@@ -80,7 +96,13 @@ export function CatalogScreen() {
               key={filter}
               data={products}
               renderItem={({item}) => (
-                <CatalogRow product={item} onRestock={setRestocked} />
+                <CatalogRow
+                  product={item}
+                  quoteOf={quoteOf}
+                  ticked={selection.ids?.has(item.id)}
+                  onTick={selection.tick}
+                  onRestock={setRestocked}
+                />
               )}
               ListHeaderComponent={<PlanUsage count={counts?.all} />}
               ListEmptyComponent={
@@ -95,10 +117,12 @@ export function CatalogScreen() {
           )}
         </Loaded>
       </Column>
-      <AddButton
-        label={t('priceLists.catalog.add')}
-        actions={[importList, add]}
-      />
+      {!selection.ids && (
+        <AddButton
+          label={t('priceLists.catalog.add')}
+          actions={[importList, add]}
+        />
+      )}
       {restocked && (
         <RestockSheet product={restocked} onClose={() => setRestocked(null)} />
       )}

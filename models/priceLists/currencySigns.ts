@@ -1,0 +1,64 @@
+import {isCurrencyCode} from '../regions/regions';
+import {foldText} from '../text';
+
+const PESOS = 'MXN COP CLP ARS UYU DOP CUP';
+
+/** The currencies that a sign can mean, the likeliest first, and its spellings. */
+const SIGNS: [string, string][] = [
+  [`USD ${PESOS} CAD AUD NZD SGD HKD BZD JMD TTD`, '$'],
+  [PESOS, 'peso pesos'],
+  ['USD', 'us$ $us u$s u$d u$ usd$ dolar dolares dollar dollars dls'],
+  ['EUR', '€ euro euros'],
+  ['GBP', '£'],
+  ['JPY CNY', '¥'],
+  ['INR', '₹'],
+  ['PEN', 's/ sol soles'],
+  ['VES BOB', 'bs'],
+  ['VES', 'bss bsd bsf bolivar bolivares'],
+  ['BOB', 'boliviano bolivianos'],
+  ['BRL', 'r$ reales reais'],
+  ['DOP', 'rd$'],
+  ['MXN', 'mx$'],
+  ['UYU', '$u'],
+  ['NIO CAD', 'c$'],
+  ['CRC', '₡ colones'],
+  ['PYG', '₲ gs guaranies'],
+  ['GTQ', 'q quetzales'],
+  ['HNL', 'lps lempiras'],
+  ['PAB', 'b/'],
+];
+
+const MEANINGS = new Map(
+  SIGNS.flatMap(([meanings, spellings]) => {
+    const codes = meanings.split(' ');
+    return [
+      ...codes.map((code): [string, string[]] => [code.toLowerCase(), [code]]),
+      ...spellings.split(' ').map((sign): [string, string[]] => [sign, codes]),
+    ];
+  }),
+);
+
+const signOf = (text: string) => foldText(text).replace(/[. ]/g, '');
+
+/** What a code, sign or name can mean; null if it is no currency. */
+export function currenciesNamed(text: string) {
+  const code = text.trim().toUpperCase();
+  return isCurrencyCode(code) ? [code] : (MEANINGS.get(signOf(text)) ?? null);
+}
+
+/** Those that every mention allows; null when there is no mention. */
+export const commonCurrencies = (mentions: (string[] | null | undefined)[]) =>
+  mentions.reduce<string[] | null>(
+    (common, codes) =>
+      codes ? codes.filter(code => common?.includes(code) ?? true) : common,
+    null,
+  );
+
+/** From "Precio (Bs.)". Rare codes don't count, since TOP and ALL are words too. */
+export function currenciesInHeader(header: string) {
+  const words = foldText(header)
+    .replace(/\[.{5,}\]|precios?|prices?|pvp/g, ' ')
+    .split(/[\s()[\]_:,-]+/);
+  const codes = commonCurrencies(words.map(word => MEANINGS.get(signOf(word))));
+  return codes?.length ? codes : null;
+}

@@ -1,0 +1,109 @@
+import type {DecimalSign} from '../money/format';
+import {FIELDS, variantColumns, type Columns, type Field} from './columns';
+import {currenciesInHeader} from './currencySigns';
+import {readItem, type Item, type RowCells} from './item';
+import {surveyColumn} from './numbers';
+import {remarkOn, type Note, type Problem, type Remark} from './remarks';
+import {oneLine, type Table, type TableRow} from './table';
+import {isTotalLabel} from './words';
+
+export interface Reading {
+  items: Item[];
+  problems: Remark<Problem>[];
+  notes: Remark<Note>[];
+  /** A price such as "2.500", and the decimal sign that it was read with. */
+  twoWays: {example: string; sign: DecimalSign} | null;
+}
+
+export interface Signs {
+  /** For a column whose values settle nothing: that of the supplier's country. */
+  fallback: DecimalSign;
+  /** The supplier's own answer, which overrules the rest. */
+  chosen?: DecimalSign;
+}
+
+/** Shopify's option for a product that has no variants. */
+const NO_OPTION = /^(default title)?$/i;
+
+/** Picks each row's cells, in order. A variant takes what it lacks from its parent. */
+function cellPicker(headers: string[], columns: Columns) {
+  const {options, handle} = variantColumns(headers, columns);
+  const parents = new Map<string, RowCells>();
+  return ({number, cells}: TableRow): RowCells => {
+    const own = {row: number} as RowCells;
+    for (const field of FIELDS) {
+      Object.assign(own, {[field]: cells[columns[field] ?? -1] ?? ''});
+    }
+    own.name = oneLine(own.name);
+    const family = oneLine(cells[handle] ?? '').toLowerCase();
+    if (own.name) {
+      parents.set(family, own);
+    }
+    const parent = parents.get(family);
+    const option = options
+      .map(index => oneLine(cells[index] ?? ''))
+      .filter(value => !NO_OPTION.test(value))
+      .join(' / ');
+    return parent && option
+      ? {
+          ...own,
+          name: `${parent.name} · ${option}`,
+          description: own.description || parent.description,
+          category: own.category || parent.category,
+          published: own.published === '' ? parent.published : own.published,
+        }
+      : own;
+  };
+}
+
+export function readTable(
+  {headers, rows}: Table,
+  columns: Columns,
+  signs: Signs,
+): Reading {
+  const survey = (field: Field) =>
+    surveyColumn(rows.flatMap(({cells}) => cells[columns[field] ?? -1] ?? []));
+  const prices = survey('price');
+  const sign = signs.chosen ?? prices.settled ?? signs.fallback;
+  const priceHeader = headers[columns.price ?? -1] ?? '';
+  const facts = {
+    signs: {
+      price: sign,
+      stock: survey('stock').settled ?? sign,
+      packSize: survey('packSize').settled ?? sign,
+    },
+    currencies: currenciesInHeader(priceHeader),
+  };
+  const reading: Reading = {
+    items: [],
+    problems: [],
+    notes: [],
+    twoWays: prices.twoWays ? {example: prices.twoWays, sign} : null,
+  };
+
+  const cellsOf = cellPicker(headers, columns);
+  for (const row of rows) {
+    const cells = cellsOf(row);
+    const repeatsHeader =
+      priceHeader !== '' && oneLine(cells.price) === priceHeader;
+    if ((cells.name === '' && cells.price === '') || repeatsHeader) {
+      continue;
+    }
+    if (isTotalLabel(`${cells.name}${cells.code}${cells.category}`)) {
+      reading.notes.push(remarkOn(cells, 'totalSkipped'));
+      continue;
+    }
+    // An unquoted "4,10" spills into a further cell, and would read as 4.
+    const spills = row.cells.slice(headers.length).some(cell => cell !== '');
+    const read = spills
+      ? remarkOn(cells, 'extraCells')
+      : readItem(cells, facts);
+    if ('cause' in read) {
+      reading.problems.push(read);
+    } else {
+      reading.items.push(read.item);
+      reading.notes.push(...read.notes);
+    }
+  }
+  return reading;
+}
