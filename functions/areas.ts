@@ -1,6 +1,7 @@
 import type {ActionName} from '../models/actions';
 import {accountsArea} from './accounts/area';
 import type {Area, DocumentChange, WATCHED_DOCUMENTS} from './core/area';
+import {finishAll} from './core/finishAll';
 import type {Server} from './core/server';
 import {listingsArea} from './listings/area';
 import {mapArea} from './map/area';
@@ -53,9 +54,7 @@ export async function runTriggers(
   name: keyof typeof WATCHED_DOCUMENTS,
   change: DocumentChange,
 ) {
-  const runs = areas.map(area => area.triggers?.[name]?.(server, change));
-  await Promise.allSettled(runs);
-  await Promise.all(runs);
+  await finishAll(areas.map(area => area.triggers?.[name]?.(server, change)));
 }
 
 export async function rebuildProjections(server: Server) {

@@ -40,7 +40,8 @@ type BuyerRoutes = {
   Favourites: undefined;
   Compare: undefined;
   ListDetail: {listId: string};
-  ListReview: {listId: string};
+  /** With `itemIds`, only those items are sent: the ones in a chosen basket. */
+  ListReview: {listId: string; itemIds?: string[]};
   PasteList: {listId: string};
   BestBasket: {listId: string};
   OrderAgain: {requestId: string};

@@ -6,6 +6,7 @@ import type {
 import type {User} from '../../models/accounts/user';
 import type {IndexedListing} from '../../models/listings/listing';
 import type {RateTable} from '../../models/money/conversion';
+import type {DeletionRequest} from '../../models/privacy/deletion';
 import type {Product} from '../../models/products/product';
 import type {OrderRequest} from '../../models/requests/request';
 import {modelConverter, type Stored} from '../../models/stored';
@@ -40,6 +41,9 @@ export const listings = (server: HasDatabase) =>
 
 export const requests = (server: HasDatabase) =>
   collectionOf<OrderRequest>(server, 'requests');
+
+export const deletionRequests = (server: HasDatabase) =>
+  collectionOf<DeletionRequest>(server, 'deletionRequests');
 
 export const currentRates = (server: HasDatabase) =>
   collectionOf<RateTable>(server, 'rates').doc('current');

@@ -1,3 +1,9 @@
-export interface PrivacyActions {}
+export interface PrivacyActions {
+  deleteAccount: {input: object; result: null};
+  exportMyData: {
+    input: object;
+    result: {name: string; mimeType: string; base64: string};
+  };
+}
 
-export type PrivacyRefusal = never;
+export type PrivacyRefusal = 'passwordNeeded' | 'wrongPassword';

@@ -92,3 +92,9 @@ export const measured = ({size, unit}: Amount) =>
 /** Unrounded, since offers are ranked before their prices are rounded. */
 export const unitPriceOf = (packPrice: Decimal, pack: Amount) =>
   Big(packPrice).div(measured(pack));
+
+/** The fewest whole packs that hold the amount; null if their measures differ. */
+export const packsCovering = (needed: Amount, pack: Amount | null) =>
+  pack && measureOf(pack.unit) === measureOf(needed.unit)
+    ? measured(needed).div(measured(pack)).round(0, Big.roundUp).toNumber()
+    : null;

@@ -1,17 +1,20 @@
 import {FirebaseError} from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 import {doc, updateDoc} from 'firebase/firestore';
 import type {Credentials} from '../../models/accounts/credentials';
 import type {Profile} from '../../models/accounts/user';
+import {Refusal} from '../../models/refusal';
 import type {Language} from '../../models/regions/regions';
 import type {Backend} from './backend.service';
 import {users, watchOne} from './documents.service';
-import {inTime} from './failure.service';
+import {inTime, reasonOf} from './failure.service';
 
 export const watchSignIn = (
   {auth}: Backend,
@@ -24,6 +27,26 @@ export async function signIn({auth}: Backend, {email, password}: Credentials) {
 
 export async function signUp({auth}: Backend, {email, password}: Credentials) {
   await inTime(createUserWithEmailAndPassword(auth, email, password));
+}
+
+/** Proves to the server, through a fresh token, that the password was just typed. */
+export async function confirmPassword({auth}: Backend, password: string) {
+  const account = auth.currentUser;
+  if (!account?.email) {
+    throw new Refusal('common.refusals.signedOut');
+  }
+  try {
+    await inTime(
+      reauthenticateWithCredential(
+        account,
+        EmailAuthProvider.credential(account.email, password),
+      ),
+    );
+  } catch (error) {
+    throw reasonOf(error).code === 'accounts.refusals.wrongCredentials'
+      ? new Refusal('privacy.refusals.wrongPassword')
+      : error;
+  }
 }
 
 export const signOut = ({auth}: Backend) => auth.signOut();

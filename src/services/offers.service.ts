@@ -44,6 +44,15 @@ export async function priceListings(
   });
 }
 
+export async function readListings(backend: Backend, productIds: string[]) {
+  const found = await Promise.all(
+    chunked(unique(productIds), MAX_IN_VALUES).map(ids =>
+      readAll(query(listings(backend), where(documentId(), 'in', ids))),
+    ),
+  );
+  return found.flat();
+}
+
 /** At this moment's prices and rates. Products no longer on sale are left out. */
 export async function readOffers(
   backend: Backend,
@@ -51,12 +60,11 @@ export async function readOffers(
   currency: string,
 ) {
   forgetRates(backend);
-  const found = await Promise.all(
-    chunked(unique(productIds), MAX_IN_VALUES).map(ids =>
-      readAll(query(listings(backend), where(documentId(), 'in', ids))),
-    ),
+  return priceListings(
+    backend,
+    await readListings(backend, productIds),
+    currency,
   );
-  return priceListings(backend, found.flat(), currency);
 }
 
 export const watchListing =

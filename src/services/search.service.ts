@@ -24,7 +24,7 @@ import {listings, readAll} from './documents.service';
 import {priceListings} from './offers.service';
 
 /** Keeps a query within Firestore's 100 filters. Further words are checked here. */
-const MAX_QUERY_KEYS = 6;
+export const MAX_QUERY_KEYS = 6;
 
 /** Bounds a page whose matches keep being dropped on the device. */
 const MAX_QUERIES_A_PAGE = 10;

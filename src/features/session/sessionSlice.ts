@@ -6,6 +6,8 @@ interface Session {
   user: User | null;
   /** Signed in, but the server has no profile yet. */
   unregistered: boolean;
+  /** Stored, since the app may be stopped before the server answers. */
+  deletion: 'asked' | 'done' | null;
   /** Which tabs to show. It grants nothing: the server keeps the roles. */
   role: Role;
 }
@@ -18,6 +20,7 @@ const initialState: Session = {
   uid: null,
   user: null,
   unregistered: false,
+  deletion: null,
   role: 'buyer',
 };
 
@@ -33,6 +36,9 @@ export const sessionSlice = createSlice({
       state.user = payload;
       state.unregistered = payload === null;
     },
+    deletionReached(state, {payload}: PayloadAction<Session['deletion']>) {
+      state.deletion = payload;
+    },
     roleChosen(state, {payload}: PayloadAction<Role>) {
       state.role = payload;
     },
@@ -42,5 +48,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const {accountChanged, userRead, roleChosen} = sessionSlice.actions;
+export const {accountChanged, userRead, deletionReached, roleChosen} =
+  sessionSlice.actions;
 export const {selectRole} = sessionSlice.selectors;

@@ -11,6 +11,7 @@ import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {PasswordField} from '../../../components/PasswordField';
 import {useForm} from '../../../hooks/useForm';
+import {useAppSelector} from '../../../store';
 import {EmailField} from './EmailField';
 import {Welcome} from './Welcome';
 
@@ -24,6 +25,9 @@ export function CredentialsForm({purpose, onSubmit, children}: Props) {
   const {t} = useTranslation();
   const password = useRef<InputHandle>(null);
   const isNew = purpose === 'signUp';
+  const wasDeleted = useAppSelector(
+    state => !isNew && state.session.deletion === 'done',
+  );
   const form = useForm({
     schema: isNew ? signUpSchema : signInSchema,
     initial: {email: '', password: ''},
@@ -31,6 +35,9 @@ export function CredentialsForm({purpose, onSubmit, children}: Props) {
   });
   return (
     <Welcome title={t(`accounts.${purpose}`)}>
+      {wasDeleted && (
+        <Notice tone="success" text={t('privacy.deletion.done')} />
+      )}
       <EmailField
         {...form.field('email')}
         enterKeyHint="next"
