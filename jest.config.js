@@ -29,6 +29,8 @@ const project = (name, folders, settings) => ({
   ...settings,
 });
 
+const LIKE_HERMES = './test/support/likeHermes.js';
+
 const onEmulators = {
   setupFilesAfterEnv: ['./test/support/afterEmulatorTests.js'],
 };
@@ -39,7 +41,7 @@ const onPhone = platform =>
     preset: '@react-native/jest-preset',
     haste: {...preset.haste, defaultPlatform: platform},
     resolver: './test/support/jestResolver.js',
-    setupFiles: ['./test/support/libraryMocks.js'],
+    setupFiles: [LIKE_HERMES, './test/support/libraryMocks.js'],
   });
 
 module.exports = {
@@ -48,8 +50,8 @@ module.exports = {
   // RTK Query's cache timers would hold the process for half a minute.
   forceExit: true,
   projects: [
-    project('unit', ['unit']),
-    project('cases', ['cases']),
+    project('unit', ['unit', 'contracts'], {setupFiles: [LIKE_HERMES]}),
+    project('cases', ['cases'], {setupFiles: [LIKE_HERMES]}),
     project('rules', ['rules'], onEmulators),
     project('functions', ['functions'], onEmulators),
     onPhone('ios'),

@@ -1,11 +1,9 @@
+const {join, sep} = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// The emulators and tests write here all the time.
+const scratch = join(__dirname, 'tmp', sep).replace(/\W/g, '\\$&');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {blockList: new RegExp(`^${scratch}`)},
+});

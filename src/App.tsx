@@ -1,14 +1,12 @@
 import {useState} from 'react';
-import {Platform, StatusBar} from 'react-native';
+import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
-import {MenuProvider} from 'react-native-popup-menu';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {CrashBoundary} from './components/CrashBoundary';
-import {OverlayProvider} from './components/overlays/overlayContext';
-import {OverlayHost} from './components/overlays/OverlayHost';
+import {AppFrame} from './components/overlays/AppFrame';
 import {LocaleProvider} from './context/localeContext';
 import {LookProvider} from './context/lookContext';
 import {ServicesContext} from './context/servicesContext';
@@ -32,12 +30,9 @@ export function App({services}: {services: AppServices}) {
                     {/* A damaged stored result must not crash the app twice. */}
                     <CrashBoundary
                       onRestart={() => store.dispatch(resultsForgotten())}>
-                      <OverlayProvider>
-                        <MenuProvider backHandler={Platform.OS === 'android'}>
-                          <RootNavigator />
-                        </MenuProvider>
-                        <OverlayHost />
-                      </OverlayProvider>
+                      <AppFrame>
+                        <RootNavigator />
+                      </AppFrame>
                     </CrashBoundary>
                   </LocaleProvider>
                 </LookProvider>

@@ -32,6 +32,7 @@ export function SelectField<Value extends string>({
   const isWheel = Platform.OS === 'ios';
   const chosen = options.find(option => option.value === value);
   const shown = chosen?.short ?? chosen?.label ?? t('common.choose');
+  const spoken = `${frame.label}: ${shown}`;
 
   const face = (
     <Row aria-hidden style={styles.face}>
@@ -48,7 +49,8 @@ export function SelectField<Value extends string>({
 
   const picker = (
     <Picker<Value | ''>
-      accessibilityLabel={frame.label}
+      // TalkBack reads the label in place of the chosen option.
+      accessibilityLabel={Platform.OS === 'android' ? spoken : frame.label}
       prompt={frame.label}
       selectedValue={value}
       onValueChange={picked => {
@@ -77,7 +79,7 @@ export function SelectField<Value extends string>({
       <Column gap={0} grow>
         {isWheel ? (
           <Tappable
-            aria-label={`${frame.label}: ${shown}`}
+            aria-label={spoken}
             aria-expanded={active}
             onPress={() => {
               Keyboard.dismiss();

@@ -1,6 +1,14 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {themedStyles} from '../context/lookContext';
@@ -11,6 +19,9 @@ import {useAskToDiscard} from './overlays/useAskToDiscard';
 import {Txt} from './Txt';
 
 const PADDING = 24;
+
+// While a modal fades out, iOS drops the sheet or picker that opens next.
+const ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -38,48 +49,50 @@ export function Sheet({title, onClose, unsaved, footer, children}: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION}
       aria-label={title}
       onRequestClose={close}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View
-          style={[
-            styles.sheet,
-            {
-              marginTop: insets.top + PADDING,
-              paddingBottom: insets.bottom + 12,
-            },
-          ]}>
-          <View style={styles.handle} />
-          <Row style={styles.head}>
-            <Txt kind="title" role="heading" numberOfLines={2} grow>
-              {title}
-            </Txt>
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              onPress={close}
-            />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {!!footer && (
-            <Column gap={8} style={styles.footer}>
-              {footer}
-            </Column>
-          )}
-        </View>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={close}
-          style={styles.outside}
-        />
-      </KeyboardAvoidingView>
-      <OverlayHost />
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <View
+            style={[
+              styles.sheet,
+              {
+                marginTop: insets.top + PADDING,
+                paddingBottom: insets.bottom + 12,
+              },
+            ]}>
+            <View style={styles.handle} />
+            <Row style={styles.head}>
+              <Txt kind="title" role="heading" numberOfLines={2} grow>
+                {title}
+              </Txt>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={close}
+              />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {!!footer && (
+              <Column gap={8} style={styles.footer}>
+                {footer}
+              </Column>
+            )}
+          </View>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={close}
+            style={styles.outside}
+          />
+        </KeyboardAvoidingView>
+        <OverlayHost />
+      </GestureHandlerRootView>
     </Modal>
   );
 }

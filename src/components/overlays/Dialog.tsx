@@ -1,9 +1,16 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, StyleSheet} from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import {themedStyles} from '../../context/lookContext';
 import {Button} from '../Button';
 import {Column} from '../layout';
 import {Txt} from '../Txt';
+import {DialogLayer} from './DialogLayer';
 import type {Question} from './overlayContext';
 
 interface Props {
@@ -15,14 +22,19 @@ export function Dialog({question, onAnswer}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const decline = () => onAnswer(false);
+
+  useEffect(() => {
+    // The keyboard would hide the answers.
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(question.title);
+  }, [question.title]);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={question.title}
-      onRequestClose={decline}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+    <DialogLayer label={question.title} onDismiss={decline}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}>
         <Column style={styles.dialog}>
           <Txt kind="title" role="heading">
             {question.title}
@@ -42,7 +54,7 @@ export function Dialog({question, onAnswer}: Props) {
           </Column>
         </Column>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }
 
