@@ -20,6 +20,14 @@ const cellId = (row: number, column: number) =>
 
 export const cellOf = ({lat, lng}: Point) => cellId(rowOf(lat), columnOf(lng));
 
+export function centreOf(cell: string): Point {
+  const [row = 0, column = 0] = cell.split('_').map(Number);
+  return {
+    lat: (row + 0.5) / CELLS_PER_DEGREE - 90,
+    lng: (column + 0.5) / CELLS_PER_DEGREE - 180,
+  };
+}
+
 /** How many degrees east and west a circle reaches within one row of cells. */
 function reachInRow(centre: Point, angle: number, row: number) {
   const centreLat = toRadians(centre.lat);

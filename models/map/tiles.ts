@@ -1,4 +1,5 @@
 import {chunked, indexById} from '../collections';
+import {centreOf} from '../geo/cells';
 import {distanceKm, type Circle, type Point} from '../geo/point';
 import type {Category} from '../products/category';
 import type {Supplier} from '../suppliers/supplier';
@@ -73,6 +74,11 @@ export const pinsIn = ({supplierIds, rows}: Tile): Pin[] =>
       diamond: diamond === 1,
     }),
   );
+
+export function nearestTilesFirst(tiles: Tile[], to: Point) {
+  const kmTo = ({cell}: Tile) => distanceKm(to, centreOf(cell));
+  return [...tiles].sort((a, b) => kmTo(a) - kmTo(b));
+}
 
 export const diamondThenNearest = (a: NearbyPin, b: NearbyPin) =>
   Number(b.diamond) - Number(a.diamond) || a.km - b.km;

@@ -26,4 +26,28 @@ export const map = {
     unavailable:
       'Your phone couldn’t find its location. Check that location is on.',
   },
+  search: 'Search an address or district',
+  noPlace:
+    'We know towns and districts, but not streets. Add the town after a comma, or try one close by.',
+  you: 'Your location',
+  around: {
+    you: 'Around your location',
+    place: 'Around {{place}}',
+    reading: 'Around {{place}}, until we find you',
+    refused: 'Around {{place}}: location isn’t allowed',
+    unavailable: 'Around {{place}}: location wasn’t found',
+  },
+  loading: 'Looking for suppliers…',
+  notLoaded: 'The suppliers didn’t load',
+  within_zero: 'No suppliers within {{km}} km',
+  within_one: '1 supplier within {{km}} km',
+  within_other: '{{shown}} suppliers within {{km}} km',
+  atSpot: '{{shown}} suppliers at this spot',
+  cluster: '{{count}} suppliers',
+  showList: 'List',
+  showMap: 'Map',
+  widen: 'Try {{km}} km',
+  empty: 'No suppliers here yet',
+  emptyBody: 'Look further out, or search for another place.',
+  detailsLater: 'Their phone and hours will show when you’re back online.',
 };

@@ -24,7 +24,6 @@ export const messages = {
   sending: 'Sending…',
   waiting: 'Will be sent when you’re back online',
   notSent: 'Not sent',
-  earlier: 'Earlier messages',
   today: 'Today',
   yesterday: 'Yesterday',
   block: {
@@ -56,4 +55,5 @@ export const messages = {
     notDelivered:
       'Not sent. One of you has blocked the other, or their account is closed.',
   },
+  deleteUnsent: 'Delete this unsent message?',
 };

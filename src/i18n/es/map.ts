@@ -29,4 +29,28 @@ export const map: typeof english = {
     unavailable:
       'Tu teléfono no encontró su ubicación. Revisa que esté activada.',
   },
+  search: 'Busca una dirección o distrito',
+  noPlace:
+    'Conocemos ciudades y distritos, pero no calles. Agrega la ciudad después de una coma o prueba con un lugar cercano.',
+  you: 'Tu ubicación',
+  around: {
+    you: 'Cerca de tu ubicación',
+    place: 'Cerca de {{place}}',
+    reading: 'Cerca de {{place}}, mientras te ubicamos',
+    refused: 'Cerca de {{place}}: sin permiso de ubicación',
+    unavailable: 'Cerca de {{place}}: no pudimos ubicarte',
+  },
+  loading: 'Buscando proveedores…',
+  notLoaded: 'No se cargaron los proveedores',
+  within_zero: 'Sin proveedores en {{km}} km',
+  within_one: '1 proveedor en {{km}} km',
+  within_other: '{{shown}} proveedores en {{km}} km',
+  atSpot: '{{shown}} proveedores en este punto',
+  cluster: '{{count}} proveedores',
+  showList: 'Lista',
+  showMap: 'Mapa',
+  widen: 'Probar {{km}} km',
+  empty: 'Aún no hay proveedores aquí',
+  emptyBody: 'Amplía la distancia o busca otro lugar.',
+  detailsLater: 'Verás su teléfono y su horario cuando vuelva la conexión.',
 };

@@ -27,7 +27,6 @@ export const messages: typeof english = {
   sending: 'Enviando…',
   waiting: 'Se enviará cuando vuelva la conexión',
   notSent: 'No enviado',
-  earlier: 'Mensajes anteriores',
   today: 'Hoy',
   yesterday: 'Ayer',
   block: {
@@ -59,4 +58,5 @@ export const messages: typeof english = {
     notDelivered:
       'No se envió. Hay un bloqueo entre ustedes o su cuenta ya no existe.',
   },
+  deleteUnsent: '¿Eliminar este mensaje sin enviar?',
 };
