@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import type {Decimal} from '../money/decimal';
 import type {Amount} from '../products/pack';
 
@@ -66,3 +67,11 @@ export const BLANK_ITEM: Omit<ItemFields, 'label' | 'position'> = {
   bought: false,
   basketChoice: null,
 };
+
+/** One more or one fewer, or null where that leaves the range. */
+export function stepped(quantity: Decimal, step: 1 | -1) {
+  const next = Big(quantity).plus(step);
+  return next.lt(QUANTITY_RANGE.min) || next.gt(QUANTITY_RANGE.max)
+    ? null
+    : next.toFixed();
+}

@@ -13,9 +13,17 @@ export const positionAfter = (last: number, id: string) =>
  * Moving an item changes its position alone. Only when its new neighbours have
  * no number left between them is the whole list numbered again.
  */
-export function moveItem(items: Placed[], id: string, to: number): ItemEdit[] {
+export function editsToMove(
+  items: Placed[],
+  id: string,
+  places: number,
+): ItemEdit[] {
+  const from = items.findIndex(item => item.id === id);
   const others = items.filter(item => item.id !== id);
-  const index = Math.max(0, Math.min(to, others.length));
+  const index = Math.max(0, Math.min(from + places, others.length));
+  if (from < 0 || index === from) {
+    return [];
+  }
   const above = others[index - 1]?.position;
   const below = others[index]?.position;
   const low = above ?? (below ?? 0) - 2;

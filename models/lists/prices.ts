@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import {indexById} from '../collections';
-import {quoteOffer, type Offer} from '../listings/offer';
-import {subtractMoney} from '../money/decimal';
+import {offerOf, quoteOffer, type Offer} from '../listings/offer';
+import type {MarketRates, RateSettings} from '../money/conversion';
 import {measured, measureOf, samePack} from '../products/pack';
 import type {Instant} from '../time';
 import {QUANTITY_RANGE, type ListItem} from './list';
@@ -18,6 +18,20 @@ export const linkedTo = (offer: Offer, now: Instant) => ({
   },
   estPrice: quoteOffer(offer, now).local,
 });
+
+/**
+ * The offer in a list's currency. A supplier that hasn't loaded may have a
+ * rate of its own, so the market's is not used in its place.
+ */
+export const offerIn = (
+  currency: string,
+  offer: Offer,
+  rates: MarketRates | undefined,
+  supplier: RateSettings | null | undefined,
+) =>
+  currency === offer.localCurrency
+    ? offer
+    : offerOf(offer, currency, (supplier && rates) ?? {}, supplier ?? null);
 
 export type Shortage = 'gone' | 'outOfStock';
 
@@ -73,9 +87,11 @@ export function checkPrices(items: ListItem[], offers: Offer[], now: Instant) {
   return {shortages, moves};
 }
 
-/** How much the planned total rises if these moves are taken. */
-export const riseOf = (moves: PriceMove[]) =>
-  subtractMoney(
-    sumItems(moves.map(move => move.after)),
+/** How the planned total changes if these moves are taken. */
+export function changeOfTotal(moves: PriceMove[]) {
+  const rise = Big(sumItems(moves.map(move => move.after))).minus(
     sumItems(moves.map(move => move.before)),
   );
+  const way = rise.gt(0) ? 'up' : 'down';
+  return {way: rise.eq(0) ? 'same' : way, amount: rise.abs()} as const;
+}

@@ -14,13 +14,13 @@ import {
   type ItemEdit,
   type NewItem,
 } from '../../../models/lists/list';
-import {positionAfter} from '../../../models/lists/order';
+import {editsToMove, positionAfter} from '../../../models/lists/order';
 import type {ListDetails} from '../../../models/lists/schemas';
 import {Refusal} from '../../../models/refusal';
 import {copyAt} from '../../sync/ledger';
 import {withEdits} from '../../sync/merge';
 import type {Thunk} from '../thunk';
-import {ledgerChanged, type WithLists} from './listsSlice';
+import {itemsAdded, ledgerChanged, type WithLists} from './listsSlice';
 import {selectList, selectLists} from './listViews';
 
 type Edit<Result = void> = Thunk<Result, WithLists>;
@@ -92,7 +92,21 @@ export const listEdits = {
           ...creationsOf(id, items),
         ]),
       );
+      dispatch(itemsAdded(id));
       return id;
+    },
+
+  /** The same items, none of them bought or sent. */
+  duplicateList:
+    (id: string, details: Omit<ListDetails, 'currency'>): Edit<string> =>
+    (dispatch, getState) => {
+      const {list, items} = existingList(getState(), id);
+      return dispatch(
+        listEdits.createList(
+          {...details, currency: list.currency},
+          items.map(item => ({...item, bought: false})),
+        ),
+      );
     },
 
   editList:
@@ -111,6 +125,7 @@ export const listEdits = {
       checkRoom(selectLists(getState()), target, items.length);
       const last = target.items[target.items.length - 1];
       dispatch(record(creationsOf(listId, items, last?.position)));
+      dispatch(itemsAdded(listId));
     },
 
   /** One edit for each item. Those for items deleted meanwhile are skipped. */
@@ -136,6 +151,20 @@ export const listEdits = {
         throw new Refusal('lists.refusals.itemGone');
       }
       return dispatch(recordWithUndo(changes, reverse));
+    },
+
+  /** Down by so many places, or up if they are negative. */
+  moveItem:
+    (listId: string, id: string, places: number): Edit =>
+    (dispatch, getState) => {
+      const edits = editsToMove(
+        selectList(getState(), listId)?.items ?? [],
+        id,
+        places,
+      );
+      if (edits.length > 0) {
+        dispatch(listEdits.editItems(listId, edits));
+      }
     },
 
   deleteItems: markDeleted,

@@ -10,6 +10,8 @@ interface ListsState {
   /** Why storage or sync failed, other than for want of a signal. */
   failure: Reason | null;
   retries: number;
+  /** The list that "Add to list" offers first. */
+  lastAddedTo: string | null;
 }
 
 export interface WithLists {
@@ -21,6 +23,7 @@ const initialState: ListsState = {
   caughtUp: false,
   failure: null,
   retries: 0,
+  lastAddedTo: null,
 };
 
 export const listsSlice = createSlice({
@@ -29,6 +32,9 @@ export const listsSlice = createSlice({
   reducers: {
     ledgerChanged(state, {payload}: PayloadAction<Ledger | null>) {
       state.ledger = payload;
+    },
+    itemsAdded(state, {payload}: PayloadAction<string>) {
+      state.lastAddedTo = payload;
     },
     listsCaughtUp(state) {
       state.caughtUp = true;
@@ -43,5 +49,10 @@ export const listsSlice = createSlice({
   },
 });
 
-export const {ledgerChanged, listsCaughtUp, listsFailed, listsRetried} =
-  listsSlice.actions;
+export const {
+  ledgerChanged,
+  itemsAdded,
+  listsCaughtUp,
+  listsFailed,
+  listsRetried,
+} = listsSlice.actions;

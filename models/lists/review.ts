@@ -1,0 +1,117 @@
+import Big from 'big.js';
+import {indexById} from '../collections';
+import type {Offer} from '../listings/offer';
+import {draftRequests, type RequestDraft} from '../requests/draft';
+import {
+  stands,
+  type OrderRequest,
+  type RequestStatus,
+} from '../requests/request';
+import type {Instant} from '../time';
+import type {ItemEdit, ListItem} from './list';
+import type {Shortage} from './prices';
+
+/** The request that each item was last sent in. */
+export type SentItems = Partial<
+  Record<string, {requestId: string; status: RequestStatus}>
+>;
+
+export type WhyLeftOut = Shortage | 'bought' | 'notLinked' | 'ownBusiness';
+
+export interface ListOrder {
+  id: string;
+  draft: RequestDraft;
+  items: ListItem[];
+}
+
+export const sentItemsOf = (requests: OrderRequest[]): SentItems =>
+  Object.fromEntries(
+    [...requests]
+      .sort((a, b) => a.createdAt - b.createdAt)
+      .flatMap(({id, status, listItemIds = []}) =>
+        listItemIds.map(itemId => [itemId, {requestId: id, status}]),
+      ),
+  );
+
+export function isOrdered({id}: ListItem, sent: SentItems) {
+  const request = sent[id];
+  return !!request && stands(request);
+}
+
+interface Facts {
+  offers: Offer[];
+  sent: SentItems;
+  buyerId: string;
+  now: Instant;
+}
+
+function whyLeftOut(
+  item: ListItem,
+  offer: Offer | undefined,
+  buyerId: string,
+): WhyLeftOut | null {
+  if (item.bought) {
+    return 'bought';
+  }
+  if (!offer) {
+    return item.link ? 'gone' : 'notLinked';
+  }
+  if (offer.supplierId === buyerId) {
+    return 'ownBusiness';
+  }
+  return offer.stock === 0 ? 'outOfStock' : null;
+}
+
+/** The requests that a list's unsent items make, and those that make none. */
+export function reviewList(
+  items: ListItem[],
+  {offers, sent, buyerId, now}: Facts,
+) {
+  const offerById = indexById(offers);
+  const judged = items
+    .filter(item => !isOrdered(item, sent))
+    .map(item => {
+      const offer = item.link ? offerById[item.link.productId] : undefined;
+      return {item, offer, why: whyLeftOut(item, offer, buyerId)};
+    });
+  const wanted = judged.flatMap(({item, offer, why}) =>
+    offer && !why ? {item, offer, quantity: item.quantity} : [],
+  );
+  const orders = draftRequests(wanted, now).map((draft): ListOrder => {
+    const productIds = draft.lines.map(line => line.productId);
+    return {
+      id: productIds.join(),
+      draft,
+      items: wanted
+        .filter(({offer}) => productIds.includes(offer.id))
+        .map(({item}) => item),
+    };
+  });
+  return {
+    orders,
+    leftOut: judged.flatMap(({item, why}) => (why ? {item, why} : [])),
+  };
+}
+
+const itemsOfLine = (items: ListItem[], {productId}: {productId: string}) =>
+  items.filter(item => item.link?.productId === productId);
+
+/** How many packs of a product the items ask for, before any rounding. */
+export const listedPacks = (items: ListItem[], product: {productId: string}) =>
+  itemsOfLine(items, product)
+    .reduce((sum, item) => sum.plus(item.quantity), Big(0))
+    .toFixed();
+
+/** Brings items to the prices and whole packs that were ordered, so the budget is true. */
+export const editsAfterSending = (
+  items: ListItem[],
+  request: OrderRequest,
+): ItemEdit[] =>
+  request.lines.flatMap(line =>
+    itemsOfLine(items, line).map(({id, link}, _, repeats) => ({
+      id,
+      link: link && {...link, pack: line.pack},
+      ...(line.unitPriceLocal !== null && {estPrice: line.unitPriceLocal}),
+      ...(repeats.length === 1 && {quantity: String(line.quantity)}),
+    })),
+  );
