@@ -86,22 +86,27 @@ export const googlePlay =
     const {productId, ...term} = latest;
     const {linkedPurchaseToken} = purchase;
     const status = statusOf(state, purchase);
-    const owner =
+    const identifiers =
       purchase.externalAccountIdentifiers ??
       purchase.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
+    const accountToken = identifiers?.obfuscatedExternalAccountId ?? null;
     const awaitsWord =
       status !== 'expired' &&
       purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
     async function acknowledge() {
       const url = `${purchases}/subscriptions/${productId}/tokens/${token}:acknowledge`;
-      succeeded(await callApi(url, bearer, {}));
+      // Bought outside the app, it is told here whose it is from now on.
+      const externalAccountIds = purchase.outOfAppPurchaseContext && {
+        obfuscatedAccountId: accountToken,
+      };
+      succeeded(await callApi(url, bearer, {externalAccountIds}));
     }
     return {
       ...term,
       status,
       purchaseId: token,
       replaces: linkedPurchaseToken ?? null,
-      accountToken: owner?.obfuscatedExternalAccountId ?? null,
+      accountToken,
       isTest: !!purchase.testPurchase,
       acknowledge: awaitsWord ? acknowledge : undefined,
     };

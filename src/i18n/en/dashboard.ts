@@ -38,7 +38,7 @@ export const dashboard = {
   otherCurrencies:
     'Sales from before a change of currency, or made with no exchange rate, stay in their own currency.',
   explained:
-    'Changes are against {{span}}. Conversion is requests for every 100 product views.',
+    'Compared with {{span}}. Conversion is requests for every 100 product views.',
   change: {
     none: 'No change',
     percent: '{{by}}%',

@@ -40,7 +40,7 @@ export const dashboard: typeof english = {
   otherCurrencies:
     'Las ventas anteriores a un cambio de moneda, o hechas sin tasa de cambio, quedan en su propia moneda.',
   explained:
-    'Los cambios son frente al {{span}}. La conversión son los pedidos por cada 100 visitas a productos.',
+    'Comparado con el período {{span}}. La conversión indica los pedidos por cada 100 visitas a productos.',
   change: {
     none: 'Sin cambio',
     percent: '{{by}}%',

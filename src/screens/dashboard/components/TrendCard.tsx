@@ -86,6 +86,7 @@ export function TrendCard({dashboard}: {dashboard: Dashboard}) {
         </ChipStrip>
         <Suspense fallback={<Bone height={CHART_HEIGHT} />}>
           <TrendChart
+            key={period}
             label={`${title}: ${measure.label}`}
             height={CHART_HEIGHT}
             bars={points.map(each => ({

@@ -51,6 +51,7 @@ export default function TrendChart({
 
   return (
     <View
+      testID="chart"
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={{height}}>
       {width > 0 && (
@@ -66,8 +67,9 @@ export default function TrendChart({
           yTickCount={TICKS}
           formatXLabel={day => nameOf(String(day))}
           formatYLabel={tickText}
-          // Left undefined, the chart would keep a selection of its own.
-          selectedBar={{seriesKey: 'size', dataIndex: chosen ?? -1}}
+          selectedBar={
+            chosen === null ? undefined : {seriesKey: 'size', dataIndex: chosen}
+          }
           selectionAnimation={false}
           interaction={{onSelect: ({dataIndex}) => onChoose(dataIndex)}}
           theme={{
