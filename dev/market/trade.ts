@@ -1,10 +1,10 @@
 import type {Caller} from '../../functions/core/area';
 import {dayIn} from '../../functions/core/calendar';
-import {collectionOf, requests} from '../../functions/core/collections';
+import {requests} from '../../functions/core/collections';
+import {messages} from '../../functions/messages/threads';
 import {createPromotion} from '../../functions/plans/promotions';
 import {addViews} from '../../functions/statistics/countView';
 import {indexById} from '../../models/collections';
-import type {Message} from '../../models/messages/message';
 import type {Conversion} from '../../models/money/conversion';
 import {freezeRequest} from '../../models/requests/freeze';
 import type {RequestStatus} from '../../models/requests/request';
@@ -135,7 +135,7 @@ export function addConversation(
     said.map((body, turn) => {
       const id = sampleId(random);
       const senderId = turn === 0 ? buyerId : supplierId;
-      return collectionOf<Message>(server, 'messages')
+      return messages(server)
         .doc(id)
         .set({
           id,

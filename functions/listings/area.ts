@@ -1,4 +1,5 @@
 import {touches, type Area} from '../core/area';
+import {isProjected} from '../products/bulkWrite';
 import {syncAllListings, syncListings} from './syncListings';
 
 const COPIED_FROM_SUPPLIER = [
@@ -13,9 +14,10 @@ const COPIED_FROM_SUPPLIER = [
 export const listingsArea: Area = {
   actions: {},
   triggers: {
-    productWritten: async (server, {id, before, after}) =>
-      [before?.status, after?.status].includes('published') &&
-      syncListings(server, [id]),
+    productWritten: async (server, change) =>
+      !isProjected(change) &&
+      [change.before?.status, change.after?.status].includes('published') &&
+      syncListings(server, [change.id]),
     supplierWritten: async (server, change) =>
       touches(change, COPIED_FROM_SUPPLIER) &&
       syncAllListings(server, change.id),

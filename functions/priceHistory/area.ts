@@ -1,12 +1,14 @@
 import {touches, type Area} from '../core/area';
 import {products} from '../core/collections';
 import {pagesOf} from '../core/pages';
+import {isProjected} from '../products/bulkWrite';
 import {recordPrice} from './recordPrice';
 
 export const priceHistoryArea: Area = {
   actions: {},
   triggers: {
     productWritten: async (server, change) =>
+      !isProjected(change) &&
       touches(change, ['price', 'currency', 'pack', 'status']) &&
       recordPrice(server, change.id),
   },

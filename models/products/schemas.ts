@@ -25,8 +25,6 @@ import {
   STOCK_RANGE,
 } from './product';
 
-export const MAX_PRODUCTS_A_CALL = 300;
-
 const packSize = () => decimalField(PACK_RANGE, PACK_PLACES);
 
 export const packField = () =>
@@ -84,13 +82,6 @@ export const newProductSchema = productDetailsSchema.shape({
 });
 
 export type NewProduct = InferType<typeof newProductSchema>;
-
-export const productIdsSchema = object({
-  ids: array(idField())
-    .min(1)
-    .max(MAX_PRODUCTS_A_CALL, tooMany(MAX_PRODUCTS_A_CALL))
-    .required(),
-});
 
 export const restockSchema = (stock: number) =>
   object({added: wholeField({min: 1, max: STOCK_RANGE.max - stock})});

@@ -43,7 +43,7 @@ export function SwipeRow({
 
 const useStyles = themedStyles(colors =>
   StyleSheet.create({
-    actions: {alignItems: 'stretch', paddingLeft: 8},
+    actions: {alignItems: 'stretch', padding: 1, paddingLeft: 8},
     action: {
       minWidth: 72,
       alignItems: 'center',

@@ -5,6 +5,7 @@ import {useLook} from '../context/lookContext';
 import {selectRole} from '../features/session/sessionSlice';
 import {useBackgroundWork} from '../hooks/useBackgroundWork';
 import {useListSync} from '../hooks/useListSync';
+import {useMessageDelivery} from '../hooks/useMessageDelivery';
 import {usePlanUpkeep} from '../hooks/usePlanUpkeep';
 import {OpeningScreen} from '../screens/accounts/opening.screen';
 import {RegisterScreen} from '../screens/accounts/register.screen';
@@ -29,6 +30,7 @@ function ThemedNavigation({children}: PropsWithChildren) {
 
 function AccountUpkeep() {
   useListSync();
+  useMessageDelivery();
   usePlanUpkeep();
   return null;
 }

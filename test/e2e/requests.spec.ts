@@ -126,11 +126,7 @@ test('an accept whose reply is lost lowers stock once', async ({
   });
   const seller = await open(asSupplier(supplier));
   await openRequest(seller, 'Test Kitchen');
-  await seller.page.route(
-    /:commit/,
-    route => route.fetch().then(() => route.abort()),
-    {times: 1},
-  );
+  seller.network.loseNextReplyTo = ':commit';
   await seller.tap('Accept');
   await expect(
     seller.text('Request accepted, and stock lowered'),

@@ -2,31 +2,30 @@ import {once} from 'node:events';
 import {createServer, request as forward} from 'node:http';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {addressOf, LOOPBACK} from '../../dev/stack/settings';
-import {testStack} from '../emulator/settings';
-
-const PREVIEW = `${LOOPBACK}:${testStack.previewPort}`;
-const BACKEND = ['auth', 'firestore', 'functions'].map(name =>
-  addressOf(testStack, name),
-);
 
 /**
  * A proxy between one browser context and the emulators, for making faults.
  * The app's own files always pass, since a phone has them installed.
  *
  * Modes: `up`; `cut` refuses; `hang` stays silent; `loseReplies` lets each
- * request reach the server and drops what comes back.
+ * request reach the server and drops what comes back. `loseNextReplyTo` does
+ * that once, to a request whose URL holds that text.
  */
-export async function faultyNetwork() {
+export async function faultyNetwork(stack) {
+  const preview = `${LOOPBACK}:${stack.previewPort}`;
+  const backend = ['auth', 'firestore', 'functions'].map(name =>
+    addressOf(stack, name),
+  );
   const open = new Set();
   const network = {mode: 'up', delayMs: 0};
 
   const proxy = createServer(async (request, response) => {
     const {host} = new URL(request.url);
-    const mode = () => (host === PREVIEW ? 'up' : network.mode);
-    if (![PREVIEW, ...BACKEND].includes(host) || mode() === 'cut') {
+    const mode = () => (host === preview ? 'up' : network.mode);
+    if (![preview, ...backend].includes(host) || mode() === 'cut') {
       return response.destroy();
     }
-    if (host !== PREVIEW) {
+    if (host !== preview) {
       open.add(response);
       response.on('close', () => open.delete(response));
       await sleep(network.delayMs);
@@ -34,7 +33,14 @@ export async function faultyNetwork() {
     if (mode() === 'hang') {
       return;
     }
-    const losesReply = mode() === 'loseReplies' && request.method !== 'OPTIONS';
+    const isSingledOut =
+      network.loseNextReplyTo && request.url.includes(network.loseNextReplyTo);
+    const losesReply =
+      (mode() === 'loseReplies' || isSingledOut) &&
+      request.method !== 'OPTIONS';
+    if (losesReply) {
+      delete network.loseNextReplyTo;
+    }
     const upstream = forward(
       request.url,
       {method: request.method, headers: request.headers, agent: false},

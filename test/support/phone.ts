@@ -3,7 +3,9 @@ import {createTranslator} from '../../src/i18n/i18n';
 import {testStack} from '../emulator/settings';
 import {faultyNetwork} from './network';
 
-const BROWSER_NOISE = /Failed to load resource|CORS policy/;
+// Chromium's word of a cut network, and popup-menu asking for a back button.
+const BROWSER_NOISE =
+  /Failed to load resource|CORS policy|BackHandler is not supported/;
 
 /**
  * The app in a browser context of its own, driven by what is visible.
@@ -11,11 +13,11 @@ const BROWSER_NOISE = /Failed to load resource|CORS policy/;
  */
 export async function openPhone(
   browser,
-  {user, role = 'buyer', ...options} = {},
+  {user, role = 'buyer', stack = testStack, ...options} = {},
 ) {
   const language = user?.language ?? 'en';
   const {t} = createTranslator(language);
-  const network = await faultyNetwork();
+  const network = await faultyNetwork(stack);
   const context = await browser.newContext({
     viewport: {width: 390, height: 844},
     locale: language,
@@ -83,7 +85,7 @@ export async function openPhone(
     },
   };
 
-  await page.goto(previewUrlOf(testStack));
+  await page.goto(previewUrlOf(stack));
   if (user) {
     await phone.signIn(user);
     await page.getByRole('tablist').waitFor();
