@@ -1,4 +1,5 @@
 import {TRANSITIONS} from '../../models/requests/transitions';
+import {DAY} from '../../models/time';
 import {useAppSelector} from '../store';
 import {useRequestCounts, useRequests} from './useRequests';
 
@@ -6,9 +7,15 @@ const ANSWERS: string[] = Object.values(TRANSITIONS)
   .filter(({by}) => by === 'supplier')
   .map(({to}) => to);
 
+/** Or a new phone would count every answer there ever was. */
+const NEWS_LASTS_MS = 3 * DAY;
+
 /** Suppliers' answers that the buyer hasn't seen yet. */
 export function useUnseenAnswers() {
-  const seenUpTo = useAppSelector(state => state.requests.seenUpTo);
+  const seenUpTo = Math.max(
+    useAppSelector(state => state.requests.seenUpTo),
+    Date.now() - NEWS_LASTS_MS,
+  );
   const latest = useRequests('buyer', null).data ?? [];
   return latest.filter(
     ({status, updatedAt}) => updatedAt > seenUpTo && ANSWERS.includes(status),

@@ -13,9 +13,14 @@ const BROWSER_NOISE =
  */
 export async function openPhone(
   browser,
-  {user, role = 'buyer', stack = testStack, ...options} = {},
+  {
+    user,
+    role = 'buyer',
+    language = user?.language ?? 'en',
+    stack = testStack,
+    ...options
+  } = {},
 ) {
-  const language = user?.language ?? 'en';
   const {t} = createTranslator(language);
   const network = await faultyNetwork(stack);
   const context = await browser.newContext({
@@ -26,6 +31,8 @@ export async function openPhone(
     ...options,
   });
   const page = await context.newPage();
+  // tsx wraps functions in this helper, also those that are sent to the page.
+  await page.addInitScript('globalThis.__name = fn => fn');
   const errors = [];
   page.on('pageerror', error => errors.push(error.stack ?? error.message));
   page.on('console', message => {
