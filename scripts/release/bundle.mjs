@@ -4,7 +4,7 @@ import {relative} from 'node:path';
 
 export const FOLDER = 'tmp/release';
 
-const SETTINGS = {
+export const SETTINGS = {
   FIREBASE_API_KEY: 'release-check',
   FIREBASE_APP_ID: 'release-check',
   FIREBASE_PROJECT_ID: 'demo-release-check',
@@ -46,6 +46,6 @@ export function bundleRelease(platform) {
     ],
     SETTINGS,
   );
-  const map = readJson(`${file}.map`);
-  return {file, map, sources: map.sources.map(path => relative('.', path))};
+  const {sources} = readJson(`${file}.map`);
+  return {file, sources: sources.map(path => relative('.', path))};
 }

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import {existsSync, readdirSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 import {bundleRelease, FOLDER, readJson, run} from './bundle.mjs';
+import {walkThrough} from './walkThrough.mjs';
 
 const PLATFORMS = ['android', 'ios'];
 
@@ -74,7 +75,7 @@ function checkCodegen(platform) {
   return `${libraries.length} libraries`;
 }
 
-function checkBundle(platform) {
+async function checkBundle(platform) {
   const {file, sources} = bundleRelease(platform);
   assertBuiltFrom(sources, 'index.js', [
     '__prelude__',
@@ -84,13 +85,14 @@ function checkBundle(platform) {
     'node_modules',
     'src',
   ]);
+  await walkThrough(file);
   run(HERMESC, ['-emit-binary', '-O', '-w', '-out', `${file}.hbc`, file]);
-  return `${statSync(`${file}.hbc`).size} bytes of bytecode`;
+  return `opens every tab, ${statSync(`${file}.hbc`).size} bytes of bytecode`;
 }
 
 console.log(`Functions: ${checkFunctions()}`);
 console.log(`Autolinking: ${checkAutolinking()}`);
 for (const platform of PLATFORMS) {
   console.log(`Codegen, ${platform}: ${checkCodegen(platform)}`);
-  console.log(`Bundle, ${platform}: ${checkBundle(platform)}`);
+  console.log(`Bundle, ${platform}: ${await checkBundle(platform)}`);
 }
