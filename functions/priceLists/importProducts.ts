@@ -1,15 +1,22 @@
 import {randomUUID} from 'node:crypto';
-import {chunked} from '../../models/collections';
+import type {Transaction} from 'firebase-admin/firestore';
+import {PRODUCT_LIMIT} from '../../models/plans/plan';
 import {identityOf} from '../../models/priceLists/matching';
 import type {AddedProduct, Import} from '../../models/priceLists/schemas';
 import type {Product} from '../../models/products/product';
 import {Refusal} from '../../models/refusal';
+import type {Supplier} from '../../models/suppliers/supplier';
 import type {Caller} from '../core/area';
-import {products, suppliers} from '../core/collections';
+import {products} from '../core/collections';
 import type {Server} from '../core/server';
-import {bulkWriter, PRODUCTS_A_COMMIT} from '../products/bulkWrite';
+import {bulkWriter, inCommits} from '../products/bulkWrite';
 import {changeProducts, checkRoom} from '../products/catalog';
-import {catalogOf, withCatalogLock} from '../products/catalogLock';
+import {
+  catalogOf,
+  lockOf,
+  withBusiness,
+  withCatalogLock,
+} from '../products/catalogLock';
 
 /** Those that the catalog doesn't have yet, from an earlier try for instance. */
 async function missingProducts(
@@ -45,24 +52,31 @@ async function addProducts(
   supplierId: string,
   added: AddedProduct[],
 ) {
-  const turn = suppliers(server)
-    .doc(supplierId)
-    .collection('locks')
-    .doc('import');
+  const turn = lockOf(server, supplierId, 'import');
   const run = randomUUID();
-  await withCatalogLock(server, supplierId, async transaction => {
+  await withBusiness(server, supplierId, async transaction => {
     transaction.set(turn, {run});
   });
   const missing = await missingProducts(server, supplierId, added);
-  for (const some of chunked(missing, PRODUCTS_A_COMMIT)) {
-    await withCatalogLock(server, supplierId, async (transaction, supplier) => {
+
+  await inCommits(missing, async some => {
+    async function add(transaction: Transaction, supplier: Supplier) {
       if ((await transaction.get(turn)).get('run') !== run) {
         throw new Refusal('priceLists.refusals.superseded');
       }
-      await checkRoom(server, transaction, supplier, 'all', some.length);
+      await checkRoom(server, transaction, supplier, 'all', missing.length);
       bulkWriter(server, transaction, supplier).add(some);
-    });
-  }
+      return true;
+    }
+    // With no limit there is nothing to count, so commits needn't wait for the lock.
+    const isDone = await withBusiness(
+      server,
+      supplierId,
+      async (transaction, supplier) =>
+        PRODUCT_LIMIT[supplier.plan] === null && add(transaction, supplier),
+    );
+    return isDone || withCatalogLock(server, supplierId, add);
+  });
 }
 
 /** Adding goes first, so that the plan's refusal leaves everything as it was. */

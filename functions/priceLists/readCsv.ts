@@ -60,15 +60,14 @@ export function readCsv(bytes: Uint8Array): Sheet[] {
   const text = textOf(bytes)
     .replace(/\r{0,2}\n|\r/g, '\n')
     .replace(/^sep=.\n/i, '');
-  if (text.includes('\0')) {
-    throw new Refusal('priceLists.refusals.notASpreadsheet');
-  }
   if (!/[^\s,;|"]/.test(text)) {
     return [];
   }
   const delimiter = delimiterOf(text);
   if (!delimiter) {
-    throw new Refusal('priceLists.refusals.noHeader');
+    throw new Refusal(
+      `priceLists.refusals.${text.includes('\0') ? 'notASpreadsheet' : 'noHeader'}`,
+    );
   }
   const {rows, brokenRow} = parse(
     text,

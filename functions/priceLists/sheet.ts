@@ -9,7 +9,8 @@ export interface Sheet {
 export const CATALOG_SHEET = 'Caserito';
 
 const MAX_COLUMNS = 256;
-const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+// Control and formatting characters, but for white space and the joiners of emoji.
+const INVISIBLE = /(?![\t-\r\u200c\u200d])[\p{Cc}\p{Cf}]/gu;
 
 function cellOf(value: unknown): Cell {
   if (typeof value === 'number' && Number.isFinite(value)) {

@@ -1,4 +1,6 @@
-import writeWorkbook, {type Cell} from 'write-excel-file/node';
+import writeWorkbook, {
+  type Cell,
+} from 'write-excel-file/universal-single-thread';
 import type {Decimal} from '../../models/money/decimal';
 import {SPREADSHEET_DIGITS} from '../../models/priceLists/numbers';
 
@@ -40,5 +42,7 @@ export const sheetOf = <Row>(
 });
 
 export const workbookOf = async (...sheets: ReturnType<typeof sheetOf>[]) => ({
-  base64: (await writeWorkbook(sheets).toBuffer()).toString('base64'),
+  base64: Buffer.from(await writeWorkbook(sheets).toArrayBuffer()).toString(
+    'base64',
+  ),
 });

@@ -1,4 +1,5 @@
 import type {Transaction} from 'firebase-admin/firestore';
+import {chunked} from '../../models/collections';
 import {listingOf} from '../../models/listings/listing';
 import {
   withPrice,
@@ -16,6 +17,25 @@ import {priceHistories} from '../priceHistory/recordPrice';
  * none; and few enough that the longest texts stay under a commit's 10 MiB.
  */
 export const PRODUCTS_A_COMMIT = 400;
+
+const COMMITS_AT_ONCE = 4;
+
+/** Runs `commit` over the items, a few commits at a time. None is still running when it fails. */
+export async function inCommits<Item, Result>(
+  items: Item[],
+  commit: (some: Item[]) => Promise<Result>,
+) {
+  const results: Result[] = [];
+  for (const round of chunked(
+    chunked(items, PRODUCTS_A_COMMIT),
+    COMMITS_AT_ONCE,
+  )) {
+    const commits = round.map(commit);
+    await Promise.allSettled(commits);
+    results.push(...(await Promise.all(commits)));
+  }
+  return results;
+}
 
 /** Whether this write brought the listing and price history along, leaving its trigger no work. */
 export const isProjected = (change: DocumentChange) =>

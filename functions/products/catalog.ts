@@ -2,7 +2,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {chunked, unique} from '../../models/collections';
 import {PRODUCT_LIMIT, roomLeft} from '../../models/plans/plan';
 import {
-  hasValues,
+  applyChanges,
   type ChangeOutcome,
   type ProductChange,
 } from '../../models/products/bulk';
@@ -13,8 +13,8 @@ import type {Supplier} from '../../models/suppliers/supplier';
 import type {Caller} from '../core/area';
 import {listings, products, readEach} from '../core/collections';
 import type {Server} from '../core/server';
-import {bulkWriter, PRODUCTS_A_COMMIT} from './bulkWrite';
-import {countProducts, withCatalogLock} from './catalogLock';
+import {bulkWriter, inCommits, PRODUCTS_A_COMMIT} from './bulkWrite';
+import {countProducts, withBusiness, withCatalogLock} from './catalogLock';
 
 /** Those of `ids` that exist. One that is someone else's refuses the lot. */
 async function readOwn(
@@ -118,34 +118,20 @@ export async function changeProducts(
   caller: Caller,
   {changes}: {changes: ProductChange[]},
 ): Promise<ChangeOutcome> {
-  let changed = 0;
-  for (const some of chunked(changes, PRODUCTS_A_COMMIT)) {
-    changed += await withCatalogLock(
-      server,
-      caller.id,
-      async (transaction, supplier) => {
-        const own = await readOwn(
-          server,
-          transaction,
-          caller,
-          some.map(({id}) => id),
-        );
-        const byId = new Map(own.map(product => [product.id, product]));
-        const edited: Product[] = [];
-        let doneBefore = 0;
-        for (const {id, from, to} of some) {
-          const product = byId.get(id);
-          if (product && hasValues(product, to)) {
-            doneBefore++;
-          } else if (product && hasValues(product, from)) {
-            edited.push({...product, ...to});
-          }
-        }
-        await bulkWriter(server, transaction, supplier).update(edited);
-        return doneBefore + edited.length;
-      },
-    );
-  }
+  const counts = await inCommits(changes, some =>
+    withBusiness(server, caller.id, async (transaction, supplier) => {
+      const own = await readOwn(
+        server,
+        transaction,
+        caller,
+        some.map(({id}) => id),
+      );
+      const {edited, doneBefore} = applyChanges(own, some);
+      await bulkWriter(server, transaction, supplier).update(edited);
+      return doneBefore + edited.length;
+    }),
+  );
+  const changed = counts.reduce((sum, count) => sum + count, 0);
   return {changed, skipped: changes.length - changed};
 }
 

@@ -24,6 +24,43 @@ function inTurn<Result>(
   );
 }
 
+type Work<Result> = (
+  transaction: Transaction,
+  supplier: Supplier,
+) => Promise<Result>;
+
+/** A transaction during which the business stays as it was read. Several can run at once. */
+export const withBusiness = <Result>(
+  server: Server,
+  supplierId: string,
+  work: Work<Result>,
+) =>
+  server.db.runTransaction(
+    async transaction =>
+      work(transaction, await readBusiness(server, transaction, supplierId)),
+    {maxAttempts: MAX_ATTEMPTS},
+  );
+
+async function readBusiness(
+  server: Server,
+  transaction: Transaction,
+  supplierId: string,
+) {
+  const supplier = (
+    await transaction.get(suppliers(server).doc(supplierId))
+  ).data();
+  if (!supplier) {
+    throw new Refusal('common.refusals.needsBusiness');
+  }
+  return supplier;
+}
+
+export const lockOf = (
+  server: Server,
+  supplierId: string,
+  name: 'catalog' | 'import',
+) => suppliers(server).doc(supplierId).collection('locks').doc(name);
+
 /**
  * A transaction for work that depends on how many products a supplier has.
  * Each writes the same document, so no two can both take the last place.
@@ -31,19 +68,17 @@ function inTurn<Result>(
 export const withCatalogLock = <Result>(
   server: Server,
   supplierId: string,
-  work: (transaction: Transaction, supplier: Supplier) => Promise<Result>,
+  work: Work<Result>,
 ) =>
   inTurn(server, supplierId, () =>
     server.db.runTransaction(
       async transaction => {
-        const business = suppliers(server).doc(supplierId);
-        const lock = business.collection('locks').doc('catalog');
+        const lock = lockOf(server, supplierId, 'catalog');
         await transaction.get(lock);
-        const supplier = (await transaction.get(business)).data();
-        if (!supplier) {
-          throw new Refusal('common.refusals.needsBusiness');
-        }
-        const result = await work(transaction, supplier);
+        const result = await work(
+          transaction,
+          await readBusiness(server, transaction, supplierId),
+        );
         transaction.set(lock, {takenAt: new Date(server.now())});
         return result;
       },

@@ -1,5 +1,5 @@
 import {foldText} from '../text';
-import {currenciesInHeader} from './currencySigns';
+import {currenciesInHeader, isCurrencySign} from './currencySigns';
 import {HEADER_SEARCH_ROWS} from './limits';
 import type {TableRow} from './table';
 
@@ -99,11 +99,8 @@ function priceRank(header: string, rank: number, currency: string) {
   if (NOT_A_SELLING_PRICE.test(foldText(header).replace(/\[.*?\]/g, ''))) {
     return Infinity;
   }
-  const named = currenciesInHeader(header);
-  const last = HEADERS.price.length;
-  const found =
-    named && !wordsOf(header).includes(' ') ? Math.min(rank, last) : rank;
-  return named?.includes(currency) ? found - 0.5 : found;
+  const found = isCurrencySign(header) ? HEADERS.price.length : rank;
+  return currenciesInHeader(header)?.includes(currency) ? found - 0.5 : found;
 }
 
 function rankOf(field: Field, header: string, currency: string) {

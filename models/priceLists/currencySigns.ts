@@ -6,7 +6,7 @@ const PESOS = 'MXN COP CLP ARS UYU DOP CUP';
 /** The currencies that a sign can mean, the likeliest first, and its spellings. */
 const SIGNS: [string, string][] = [
   [`USD ${PESOS} CAD AUD NZD SGD HKD BZD JMD TTD`, '$'],
-  [PESOS, 'peso pesos'],
+  [PESOS, 'pesos'],
   ['USD', 'us$ $us u$s u$d u$ usd$ dolar dolares dollar dollars dls'],
   ['EUR', '€ euro euros'],
   ['GBP', '£'],
@@ -40,6 +40,9 @@ const MEANINGS = new Map(
 
 const signOf = (text: string) => foldText(text).replace(/[. ]/g, '');
 
+/** Rare codes don't count, since TOP and ALL are words too. */
+export const isCurrencySign = (text: string) => MEANINGS.has(signOf(text));
+
 /** What a code, sign or name can mean; null if it is no currency. */
 export function currenciesNamed(text: string) {
   const code = text.trim().toUpperCase();
@@ -54,7 +57,7 @@ export const commonCurrencies = (mentions: (string[] | null | undefined)[]) =>
     null,
   );
 
-/** From "Precio (Bs.)". Rare codes don't count, since TOP and ALL are words too. */
+/** As in "Precio (Bs.)". */
 export function currenciesInHeader(header: string) {
   const words = foldText(header)
     .replace(/\[.{5,}\]|precios?|prices?|pvp/g, ' ')

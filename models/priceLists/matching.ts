@@ -63,9 +63,12 @@ export function matchItems(items: Item[], catalog: Product[]) {
 
   // A catalog may hold twins already, and its export must still match.
   pairBy(
-    ({identity, source}) =>
+    ({code, name, source}) =>
       JSON.stringify([
-        identity,
+        code,
+        name,
+        source.pack?.size,
+        source.pack?.unit,
         'currency' in source ? [source.currency] : source.currencies,
         source.price,
         source.stock,
@@ -92,24 +95,35 @@ export function matchItems(items: Item[], catalog: Product[]) {
     .filter(row => isRepeated(row.code))
     .map(({source}) => remarkOn(source, 'codeRepeated', source.code));
 
-  pairBy(({identity}) => identity);
-  pairBy(({code}) => (isRepeated(code) ? '' : code));
-  // Excel drops the zeros of 00213 when it opens a CSV.
-  pairBy(({code, name}) => `${code.replace(/^0+/, '')}\n${name}`);
-  pairBy(({name, pack}) => `${name}\n${pack}`);
-  pairBy(({name}) => name);
+  // Each pair made can leave another without a rival.
+  for (let paired = -1; paired < matches.size;) {
+    paired = matches.size;
+    pairBy(({identity}) => identity);
+    pairBy(({code}) => (isRepeated(code) ? '' : code));
+    pairBy(({code, name}) => `${code}\n${name}`);
+    // Excel drops the zeros of 00213 when it opens a CSV.
+    pairBy(({code, name}) => `${code.replace(/^0+/, '')}\n${name}`);
+    pairBy(({name, pack}) => `${name}\n${pack}`);
+    pairBy(({name}) => name);
+  }
 
   const spareByName = groupBy([...products], product => product.name);
   const spareCodes = new Set([...products].map(product => product.code));
+  const mayBeKnown = ({code, name, pack, source}: Keyed<Item>) =>
+    (code !== '' && !isRepeated(code) && spareCodes.has(code)) ||
+    spareByName
+      .get(name)
+      ?.some(
+        spare =>
+          (!code || !spare.code || code === spare.code) &&
+          (!source.pack || pack === spare.pack),
+      );
+  const unclearNames = new Set(
+    [...rows].filter(mayBeKnown).map(row => row.name),
+  );
   const added: Item[] = [];
-  for (const {code, name, pack, source} of rows) {
-    const couldBe = (product: Keyed<Product>) =>
-      (!code || !product.code || code === product.code) &&
-      (!source.pack || pack === product.pack);
-    if (
-      (code && !isRepeated(code) && spareCodes.has(code)) ||
-      spareByName.get(name)?.some(couldBe)
-    ) {
+  for (const {name, source} of rows) {
+    if (unclearNames.has(name)) {
       problems.push(remarkOn(source, 'matchesSeveral'));
     } else {
       added.push(source);

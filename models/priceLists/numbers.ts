@@ -8,6 +8,8 @@ import {oneLine, type Cell} from './table';
 export const SPREADSHEET_DIGITS = 15;
 
 const LONGEST_NUMBER = 60;
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
+const SCIENTIFIC = /^\d([.,]\d+)?e[-+]\d\d$/i;
 const READS_TWO_WAYS = /^[-−+]?[1-9]\d{0,2}[.,]\d{3}$/;
 
 // The dot of "Bs." or "S/." belongs to the sign, but that of "$.50" doesn't.
@@ -16,7 +18,9 @@ const FIGURE =
 
 /** A number's digits, and the words or signs on either side. */
 function splitFigure(cell: Cell) {
-  const text = oneLine(cell).replace(/^'/, '');
+  const text = oneLine(cell)
+    .replace(/^'/, '')
+    .replace(FULL_WIDTH, sign => sign.normalize('NFKC'));
   const [, before = '', digits = '', after = ''] =
     (text.length <= LONGEST_NUMBER && FIGURE.exec(text)) || [];
   return {digits, marks: [before.trim(), after.trim()].filter(Boolean)};
@@ -35,9 +39,14 @@ export function readDigits(digits: string, decimalSign: DecimalSign) {
 }
 
 export function readFigure(cell: Cell, decimalSign: DecimalSign) {
-  const {digits, marks} = splitFigure(typeof cell === 'number' ? '' : cell);
-  const value =
-    typeof cell === 'number' ? Big(cell) : readDigits(digits, decimalSign);
+  if (typeof cell === 'number' || SCIENTIFIC.test(cell)) {
+    return {
+      value: Big(String(cell).replace(',', '.')).prec(SPREADSHEET_DIGITS),
+      marks: [],
+    };
+  }
+  const {digits, marks} = splitFigure(cell);
+  const value = readDigits(digits, decimalSign);
   return value && {value: value.prec(SPREADSHEET_DIGITS), marks};
 }
 

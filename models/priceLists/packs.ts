@@ -38,6 +38,7 @@ export function packIn(text: string) {
   const packs: (Amount | null)[] = [];
   const rest = foldText(text)
     .replace(/[×*]/g, 'x')
+    .replace(/([a-z])[.,]/g, '$1 ')
     .replace(/ ?½/g, ' 1/2')
     .replace(AMOUNT, (found: string, ...groups: (string | undefined)[]) => {
       const [count = 1, whole = 0, over = 0, under = 1, digits, word = ''] =
@@ -81,7 +82,8 @@ export function readPack({name, size, sizeText, unitText}: PackCells) {
     // "Harina 1 kg" sold by the case holds an unknown number of kilos.
     const isCase =
       [unitText, sizeText].some(text => CASE.test(foldText(text))) ||
-      size?.gt(1);
+      size?.gt(1) ||
+      COUNT_OR_RANGE.test(foldText(`${sizeText} ${unitText}`));
     return {likelyPack: isCase ? null : named};
   }
   const one = unit && {size: '1', unit};

@@ -56,11 +56,22 @@ function cellPicker(headers: string[], columns: Columns) {
   };
 }
 
+/** An unquoted "4,10" spills into a further cell, and would read as 4. */
+function spillFinder({headers, rows}: Table, {price = -1}: Columns) {
+  // Some programs end every row but the header with a separator.
+  const allLonger = rows.every(({cells}) => cells.length > headers.length);
+  return ({cells}: TableRow) =>
+    cells.slice(headers.length).some(cell => cell !== '') ||
+    (cells.length > headers.length + Number(allLonger) &&
+      /^\D*\d+,\d/.test(cells.slice(price, price + 2).join()));
+}
+
 export function readTable(
-  {headers, rows}: Table,
+  table: Table,
   columns: Columns,
   signs: Signs,
 ): Reading {
+  const {headers, rows} = table;
   const survey = (field: Field) =>
     surveyColumn(rows.flatMap(({cells}) => cells[columns[field] ?? -1] ?? []));
   const prices = survey('price');
@@ -82,6 +93,7 @@ export function readTable(
   };
 
   const cellsOf = cellPicker(headers, columns);
+  const spills = spillFinder(table, columns);
   for (const row of rows) {
     const cells = cellsOf(row);
     const repeatsHeader =
@@ -89,13 +101,21 @@ export function readTable(
     if ((cells.name === '' && cells.price === '') || repeatsHeader) {
       continue;
     }
+    // A header's second line may hold just the currency.
+    const named =
+      row === rows[0] &&
+      cells.name === '' &&
+      !/\d/.test(String(cells.price)) &&
+      currenciesInHeader(String(cells.price));
+    if (named) {
+      facts.currencies = named;
+      continue;
+    }
     if (isTotalLabel(`${cells.name}${cells.code}${cells.category}`)) {
       reading.notes.push(remarkOn(cells, 'totalSkipped'));
       continue;
     }
-    // An unquoted "4,10" spills into a further cell, and would read as 4.
-    const spills = row.cells.slice(headers.length).some(cell => cell !== '');
-    const read = spills
+    const read = spills(row)
       ? remarkOn(cells, 'extraCells')
       : readItem(cells, facts);
     if ('cause' in read) {

@@ -44,6 +44,21 @@ export const hasValues = (
   (pack === undefined || samePack(pack, product.pack)) &&
   Object.keys(changedFields(product, values)).length === 0;
 
+export function applyChanges(products: Product[], changes: ProductChange[]) {
+  const byId = new Map(products.map(product => [product.id, product]));
+  const edited: Product[] = [];
+  let doneBefore = 0;
+  for (const {id, from, to} of changes) {
+    const product = byId.get(id);
+    if (product && hasValues(product, to)) {
+      doneBefore++;
+    } else if (product && hasValues(product, from)) {
+      edited.push({...product, ...to});
+    }
+  }
+  return {edited, doneBefore};
+}
+
 export const manyOf = <Each>(each: ISchema<Each>) =>
   array(each)
     .max(MAX_PRODUCTS_AT_ONCE, tooMany(MAX_PRODUCTS_AT_ONCE))

@@ -1,3 +1,4 @@
+import writeWorkbook from 'write-excel-file/universal-single-thread';
 import {readTables} from '../../functions/priceLists/readFile';
 import {suggestColumns} from '../../models/priceLists/columns';
 import {importOf, previewImport} from '../../models/priceLists/preview';
@@ -46,3 +47,6 @@ export const listRows = count => [
 
 export const csvOf = (rows, separator = ';') =>
   rows.map(row => row.join(separator)).join('\n');
+
+export const xlsxOf = async rowsOrSheets =>
+  Buffer.from(await writeWorkbook(rowsOrSheets).toArrayBuffer());
