@@ -103,5 +103,12 @@ export const PreviewMap = (props: MapSurfaceProps) => (
 );
 
 const styles = StyleSheet.create({
-  zoom: {position: 'absolute', right: 12, bottom: 30, gap: 0, padding: 0},
+  zoom: {
+    position: 'absolute',
+    top: 8,
+    right: 8,
+    flexDirection: 'row-reverse',
+    gap: 0,
+    padding: 0,
+  },
 });

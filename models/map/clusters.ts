@@ -5,9 +5,11 @@ import {frameOf, spanOf, type Viewport} from './viewport';
 
 /** The world's width in points at zoom 0. It doubles with each level. */
 const WORLD_POINTS = 256;
-const POINTS_APART = 56;
+const POINTS_APART = 46;
 /** Pins that are still together here are within about 30 m. */
 const CLOSEST_ZOOM = 18;
+/** Of a level, since a phone's map fits a frame only roughly. */
+const LEEWAY = 0.15;
 /** Of the view's span, on each side of its centre, so a short drag finds markers. */
 const REACH = 0.75;
 
@@ -28,10 +30,16 @@ export interface Cluster extends Point {
 const zoomOf = ({center, kmPerPoint}: Viewport) =>
   Math.log2((360 * kmPerDegreeEast(center.lat)) / (kmPerPoint * WORLD_POINTS));
 
-/** Indexes the pins once, and returns what gives the markers of any view. */
-export function clusterPins(pins: NearbyPin[]) {
+/**
+ * Indexes the pins once, and returns what gives the markers of any view.
+ * Clusters change only at whole levels, so the levels are shifted until the
+ * `opening` view is just past one and shows as many markers as fit.
+ */
+export function clusterPins(pins: NearbyPin[], opening: Viewport) {
+  const shift = (zoomOf(opening) - LEEWAY) % 1;
+  const levelOf = (view: Viewport) => zoomOf(view) - shift;
   const index = new Supercluster<NearbyPin, {diamond: boolean}>({
-    extent: WORLD_POINTS,
+    extent: WORLD_POINTS * 2 ** shift,
     radius: POINTS_APART,
     maxZoom: CLOSEST_ZOOM,
     map: ({diamond}) => ({diamond}),
@@ -54,8 +62,7 @@ export function clusterPins(pins: NearbyPin[]) {
         .map(leaf => leaf.properties);
       return {frame: frameOf(view), crowd: members.sort(diamondThenNearest)};
     }
-    // Half a level more, since a phone's map fits a frame only roughly.
-    const levels = apartAt + 0.5 - zoomOf(view);
+    const levels = apartAt + LEEWAY - levelOf(view);
     return {frame: {center, radiusKm: frameOf(view).radiusKm / 2 ** levels}};
   }
 
@@ -70,7 +77,7 @@ export function clusterPins(pins: NearbyPin[]) {
           center.lng + REACH * span.lng,
           center.lat + REACH * span.lat,
         ],
-        Math.min(zoomOf(view), CLOSEST_ZOOM),
+        Math.min(levelOf(view), CLOSEST_ZOOM),
       )
       .map(({properties, geometry}) => {
         if (!('cluster' in properties)) {

@@ -1,13 +1,13 @@
 import {useId} from 'react';
 import type {Circle, Point} from '../../../models/geo/point';
-import type {Viewport} from '../../../models/map/viewport';
+import type {Size, Viewport} from '../../../models/map/viewport';
 import {useAccount} from '../../../src/context/accountContext';
 import {useLook} from '../../../src/context/lookContext';
 import {usePlaceIndex} from '../../../src/hooks/usePlaceIndex';
 import {project, scaleKmOf} from './projection';
 
 const TOWN_RADIUS_KM = 2.4;
-const LETTER_WIDTH = 7;
+const LETTER_WIDTH = 6;
 const LINE_HEIGHT = 18;
 const MARKER_SIZE = 44;
 
@@ -22,8 +22,18 @@ const overlap = (a: Box, b: Box) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
   Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
+/** Clear of the sides, of the zoom buttons above and of the legend below. */
+const isInside = ({x, y, width}: Box, map: Size) =>
+  Math.abs(x - map.width / 2) < (map.width - width) / 2 &&
+  y > 64 &&
+  y < map.height - 40;
+
 /** Each name goes on its place, or just below or above it, wherever there is room. */
-function fitNames(towns: {name: string; x: number; y: number}[], taken: Box[]) {
+function fitNames(
+  towns: {name: string; x: number; y: number}[],
+  taken: Box[],
+  map: Size,
+) {
   const names: (Box & {name: string})[] = [];
   for (const {name, x, y} of towns) {
     const width = (name.length + 2) * LETTER_WIDTH;
@@ -35,7 +45,11 @@ function fitNames(towns: {name: string; x: number; y: number}[], taken: Box[]) {
         width,
         height: LINE_HEIGHT,
       }))
-      .find(box => ![...taken, ...names].some(other => overlap(box, other)));
+      .find(
+        box =>
+          isInside(box, map) &&
+          ![...taken, ...names].some(other => overlap(box, other)),
+      );
     if (free) {
       names.push({...free, height: 3 * LINE_HEIGHT});
     }
@@ -77,6 +91,7 @@ export function Ground({view, gridFrom, ring, covered}: Props) {
       width: MARKER_SIZE,
       height: MARKER_SIZE,
     })),
+    view,
   );
   const square = scaleKmOf(view) / kmPerPoint;
   const ringAt = ring && project(view, ring.center);

@@ -11,7 +11,11 @@
 
 .map text {
   font:
-    600 12px system-ui,
+    600 12px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Arial,
     sans-serif;
   text-anchor: middle;
   dominant-baseline: middle;

@@ -53,7 +53,7 @@ export const messages = {
   },
   refusals: {
     notDelivered:
-      'Not sent. One of you has blocked the other, or their account is closed.',
+      'One of you has blocked the other, or their account is closed.',
   },
   deleteUnsent: 'Delete this unsent message?',
 };

@@ -55,8 +55,7 @@ export const messages: typeof english = {
     sent: 'Reporte enviado. Gracias.',
   },
   refusals: {
-    notDelivered:
-      'No se envió. Hay un bloqueo entre ustedes o su cuenta ya no existe.',
+    notDelivered: 'Hay un bloqueo entre ustedes o su cuenta ya no existe.',
   },
   deleteUnsent: '¿Eliminar este mensaje sin enviar?',
 };

@@ -51,6 +51,12 @@ export function LocationFields({form}: {form: Form<TypedBusiness>}) {
       : [];
   const moveTo = (point: Point) => form.set({position: pointOf(point)});
 
+  /** A namesake that was picked stays picked. */
+  function centreFor(text: string) {
+    const places = locate(text);
+    return centre && places.includes(centre) ? position : theOnly(places);
+  }
+
   // For an address that was there before its country's table was.
   useEffect(() => {
     const point = !position && theOnly(named);
@@ -76,7 +82,7 @@ export function LocationFields({form}: {form: Form<TypedBusiness>}) {
         autoCapitalize="words"
         autoCorrect={false}
         onChange={text =>
-          form.set({address: text, position: pin ?? theOnly(locate(text))})
+          form.set({address: text, position: pin ?? centreFor(text)})
         }
       />
       {!position && named.length > 1 && (

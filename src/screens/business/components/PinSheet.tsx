@@ -6,6 +6,7 @@ import {Button} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
 import {Sheet} from '../../../components/Sheet';
 import {Txt} from '../../../components/Txt';
+import {themedStyles} from '../../../context/lookContext';
 import type {MapSurface} from '../../../ports/map';
 import {HereButton} from './HereButton';
 
@@ -24,6 +25,7 @@ interface Props {
 /** The pin stays in the middle while the map moves, so no finger hides it. */
 export function PinSheet({Surface, start, onPick, onClose}: Props) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {height} = useWindowDimensions();
   const [frame, setFrame] = useState(streetsAround(start));
   const [{lat, lng}, setPoint] = useState(start);
@@ -59,12 +61,19 @@ export function PinSheet({Surface, start, onPick, onClose}: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  map: {borderRadius: 16, overflow: 'hidden'},
-  pin: {
-    position: 'absolute',
-    bottom: '50%',
-    alignSelf: 'center',
-    pointerEvents: 'none',
-  },
-});
+const useStyles = themedStyles(colors =>
+  StyleSheet.create({
+    map: {
+      borderRadius: 16,
+      borderWidth: 1,
+      borderColor: colors.inputBorder,
+      overflow: 'hidden',
+    },
+    pin: {
+      position: 'absolute',
+      bottom: '50%',
+      alignSelf: 'center',
+      pointerEvents: 'none',
+    },
+  }),
+);

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Circle} from '../../../../models/geo/point';
 import {clusterPins, type Cluster} from '../../../../models/map/clusters';
 import type {NearbyPin} from '../../../../models/map/tiles';
-import type {Viewport} from '../../../../models/map/viewport';
+import {viewportFitting, type Viewport} from '../../../../models/map/viewport';
 import {useOrigin} from '../../../hooks/useOrigin';
 import type {MapMarker, MapSurface} from '../../../ports/map';
 import {ClusterMark, OriginMark, PinMark} from './marks';
@@ -22,7 +22,17 @@ export function PinMap({Surface, circle, frame, pins, onOpen, onEnter}: Props) {
   const {t} = useTranslation();
   const {placeName} = useOrigin();
   const [view, setView] = useState<Viewport>();
-  const shownIn = useMemo(() => clusterPins(pins ?? []), [pins]);
+  const side = view && Math.min(view.width, view.height);
+  const shownIn = useMemo(
+    () =>
+      pins && side
+        ? clusterPins(
+            pins,
+            viewportFitting(circle, {width: side, height: side}),
+          )
+        : () => [],
+    [pins, circle, side],
+  );
 
   function markerOf(shown: NearbyPin | Cluster): MapMarker {
     const {id, diamond} = shown;
