@@ -4,7 +4,8 @@ import {relative} from 'node:path';
 
 export const FOLDER = 'tmp/release';
 
-export const SETTINGS = {
+// Gradle and Xcode reset Metro's cache, so these never reach a real build.
+const SETTINGS = {
   FIREBASE_API_KEY: 'release-check',
   FIREBASE_APP_ID: 'release-check',
   FIREBASE_PROJECT_ID: 'demo-release-check',

@@ -12,11 +12,19 @@ export const lenient = methods =>
     {get: (known, name) => (name in known ? known[name] : () => {})},
   );
 
+/** No worklet runs: each call gives an opaque handle, and shared values never change. */
+const worklets = new Proxy(
+  {synchronizableGetDirty: () => false},
+  {get: (known, name) => known[name] ?? (() => ({}))},
+);
+
 const withConstants = constants => ({getConstants: () => constants});
 
 /** The native modules of a phone whose every request fails. */
 export function fakeModules({stored, emit, report, install}) {
   const disk = new Map(Object.entries(stored));
+  // Firebase ends its key with the project's, which is left out here.
+  const read = key => disk.get(key.replace(/(?<=authUser).*/, ''));
   const noLink = {getInitialURL: async () => null};
   let lastRequest = 0;
 
@@ -46,7 +54,7 @@ export function fakeModules({stored, emit, report, install}) {
     },
     RNAsyncStorage: {
       legacy_getAllKeys: async () => [...disk.keys()],
-      legacy_multiGet: async keys => keys.map(key => [key, disk.get(key)]),
+      legacy_multiGet: async keys => keys.map(key => [key, read(key)]),
       legacy_multiRemove: async keys => keys.forEach(key => disk.delete(key)),
       legacy_multiSet: async pairs => pairs.forEach(pair => disk.set(...pair)),
     },
@@ -56,10 +64,7 @@ export function fakeModules({stored, emit, report, install}) {
     },
     SourceCode: withConstants({scriptURL: 'assets://bundle'}),
     WorkletsModule: {
-      installTurboModule: () =>
-        install({
-          __workletsModuleProxy: new Proxy({}, {get: () => () => ({})}),
-        }),
+      installTurboModule: () => install({__workletsModuleProxy: worklets}),
     },
   };
   return new Proxy(modules, {

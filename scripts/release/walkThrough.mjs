@@ -2,7 +2,6 @@
 // Metro's bundle shows that the code which ships starts at all.
 import assert from 'node:assert/strict';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {SETTINGS} from './bundle.mjs';
 import {startBundle} from './startBundle.mjs';
 
 const PAUSE_MS = 250;
@@ -26,7 +25,7 @@ const signedInAs = role => ({
     user: JSON.stringify(USER),
     role: JSON.stringify(role),
   }),
-  [`firebase:authUser:${SETTINGS.FIREBASE_API_KEY}:[DEFAULT]`]: JSON.stringify({
+  'firebase:authUser': JSON.stringify({
     uid: USER.id,
     emailVerified: false,
     isAnonymous: false,
@@ -43,7 +42,8 @@ async function findViews({views, errors}, matches, what) {
       return found;
     }
   }
-  assert.fail(`The bundle never showed ${what}`);
+  const shown = views().flatMap(({props}) => props.text ?? []);
+  assert.fail(`In place of ${what}, the bundle shows: ${shown.join(' | ')}`);
 }
 
 const isTab = props => props.role === 'tab';
