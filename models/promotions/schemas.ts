@@ -11,7 +11,9 @@ const dayField = () =>
     .length('YYYY-MM-DD'.length);
 
 export const promotionSchema = object({
-  productId: idField().required(reason('common.refusals.chooseOne')),
+  productId: idField()
+    .transform((id: string) => id || undefined)
+    .required(reason('common.refusals.chooseOne')),
   discountPct: wholeField(DISCOUNT_RANGE),
   firstDay: dayField(),
   lastDay: dayField().test({
