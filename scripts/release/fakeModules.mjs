@@ -2,8 +2,8 @@ import {randomBytes} from 'node:crypto';
 
 export const WINDOW = {width: 390, height: 800, scale: 2, fontScale: 1};
 
-/** The app's code looks for these, and must do without them. */
-const ABSENT = /^(__esModule|UIManager)$|Expo|Performance|Observer/;
+/** Libraries look for these, and do without them. */
+const ABSENT = /^(__esModule|UIManager)$|Expo|Performance/;
 
 /** A native object whose other methods do nothing. */
 export const lenient = methods =>
