@@ -39,9 +39,8 @@ export async function runAction(
   }
   const action = actions[name] as Action<ActionName>;
   const admit = async () => {
-    const input = readInput(action, rawInput);
     await spendQuota(server, identity.id, name, action.perMinute);
-    return input;
+    return readInput(action, rawInput);
   };
 
   // A deleted user's token stays valid for up to an hour, hence both look-ups.

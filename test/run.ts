@@ -2,6 +2,7 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {onShutdown, runCommand} from '../dev/stack/lifetime';
+import {checkIndexes} from './emulator/indexes';
 import {startTestStack} from './emulator/start';
 
 const [part, ...passedOn] = process.argv.slice(2);
@@ -24,7 +25,8 @@ const runBrowser = () => exitCodeOf('playwright', 'test', '--config=test/e2e');
 const PARTS = {
   all: {
     preview: true,
-    run: async () => Math.max(await runJest(), await runBrowser()),
+    run: async () =>
+      Math.max(await runJest(), await runBrowser(), await checkIndexes()),
   },
   jest: {preview: false, run: runJest},
   e2e: {preview: true, run: runBrowser},

@@ -42,13 +42,13 @@ export async function addRequests(
 ) {
   const inStock = catalog.filter(product => product.stock > 20);
   const batch = server.db.batch();
-  for (let index = 0; index < (isBusy ? 110 : 3); index++) {
+  for (let index = 0; index < (isBusy ? 160 : 3); index++) {
     const open = isBusy ? OPEN[index] : undefined;
     const now = Math.round(
       server.now() -
         (open
           ? random.between(2, 20) * HOUR
-          : random.between(0.3, DAYS_OF_TRADE) * DAY),
+          : (0.3 + random.next() ** 1.5 * DAYS_OF_TRADE) * DAY),
     );
     const lines = random
       .shuffled(inStock)
@@ -96,7 +96,7 @@ export const addPastViews = (
       const viewed = random
         .shuffled(catalog)
         .slice(0, 3)
-        .map(({id}) => [id, random.whole(1, 4)] as const);
+        .map(({id}) => [id, random.whole(3, 12)] as const);
       addViews(
         server,
         transaction,

@@ -55,8 +55,10 @@ export function amountKeyOf(word: string, next = '') {
   return unit ? keyOf(word) + unit : null;
 }
 
+/** A bare number counts pieces: "Huevos x 30". */
 export const namesAmount = (name: string, {size, unit}: Amount) =>
   wordsOf(name).some(
     (word, index, words) =>
-      amountKeyOf(word, words[index + 1]) === keyOf(size) + unit,
+      (amountKeyOf(word, words[index + 1]) ?? `${word}piece`) ===
+      keyOf(size) + unit,
   );

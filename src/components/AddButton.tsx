@@ -1,5 +1,5 @@
-import {useState} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {useEffect, useState} from 'react';
+import {BackHandler, Platform, Pressable, StyleSheet, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {themedStyles} from '../context/lookContext';
 import {shadows} from '../theme/theme';
@@ -15,6 +15,17 @@ export function AddButton(props: Props) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const fans = 'actions' in props;
+
+  useEffect(() => {
+    if (open && Platform.OS === 'android') {
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        setOpen(false);
+        return true;
+      });
+      return () => listener.remove();
+    }
+  }, [open]);
+
   return (
     <>
       {open && (

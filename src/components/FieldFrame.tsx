@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {themedStyles} from '../context/lookContext';
 import {Column} from './layout';
 import {Txt} from './Txt';
+import {useSpoken} from './useSpoken';
 
 export interface FieldProps {
   label: string;
@@ -22,6 +23,7 @@ export function FieldFrame({
   children,
 }: PropsWithChildren<FieldProps & {focused?: boolean}>) {
   const styles = useStyles();
+  useSpoken(error);
   return (
     <Column gap={6} grow={grow}>
       <Txt kind="label" color="muted" aria-hidden>
@@ -36,7 +38,7 @@ export function FieldFrame({
         {children}
       </View>
       {error ? (
-        <Txt kind="caption" color="danger" role="alert" aria-live="polite">
+        <Txt kind="caption" color="danger" role="alert">
           {error}
         </Txt>
       ) : (

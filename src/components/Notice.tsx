@@ -5,6 +5,7 @@ import {Button, type ButtonProps} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Column, Row} from './layout';
 import {Txt} from './Txt';
+import {useSpoken} from './useSpoken';
 
 const ICONS: Record<Tone, IconName> = {
   primary: 'information-circle',
@@ -22,14 +23,12 @@ interface Props {
 
 export function Notice({text, tone = 'primary', action}: Props) {
   const {colors} = useLook();
+  useSpoken(tone === 'danger' && text);
   return (
     <Column
       gap={8}
       style={[styles.notice, {backgroundColor: tint(colors[tone])}]}>
-      <Row
-        top
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite">
+      <Row top role={tone === 'danger' ? 'alert' : undefined}>
         <Icon name={ICONS[tone]} color={tone} size={18} />
         <Txt kind="caption" grow>
           {text}

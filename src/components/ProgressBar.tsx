@@ -11,9 +11,10 @@ interface Props {
 
 export function ProgressBar({label, share, tone = 'primary'}: Props) {
   const {colors} = useLook();
-  const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
+  const percent = Math.round(Math.min(1, Math.max(0, share || 0)) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -25,6 +25,7 @@ export function Skeleton({children}: PropsWithChildren) {
   const {t} = useTranslation();
   return (
     <Column
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={styles.skeleton}>

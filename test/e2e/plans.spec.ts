@@ -6,7 +6,8 @@ import {DAY, utcDayOf} from '../../models/time';
 import {addSupplier, newTown, stored} from '../support/market';
 import {addNumberedProducts, draftNames} from '../support/stocked';
 import {expect, test} from './fixtures';
-import {asSupplier} from './shop';
+
+import {asSupplier} from './steps';
 
 async function openFromBusiness(phone, name) {
   await phone.tab('Business');

@@ -4,8 +4,9 @@ import {
   suppliers,
 } from '../../functions/core/collections';
 import {onPlan, ownRate} from '../support/samples';
+import {aTown} from '../support/town';
 import {expect, test} from './fixtures';
-import {asSupplier, aTown} from './shop';
+import {asSupplier} from './steps';
 
 const pack = (size, unit = 'kg') => ({size, unit});
 

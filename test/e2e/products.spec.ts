@@ -2,9 +2,15 @@ import {GOODS} from '../../dev/market/goods';
 import {pictureOf} from '../../dev/market/pictures';
 import {products} from '../../functions/core/collections';
 import {newId} from '../support/samples';
+import {aTown} from '../support/town';
 import {expect, test} from './fixtures';
-import {asSupplier, aTown, openRequest, requestOrder} from './shop';
-import {finishRegistration, signUp} from './steps';
+import {
+  asSupplier,
+  openRequest,
+  requestOrder,
+  finishRegistration,
+  signUp,
+} from './steps';
 
 async function addPhoto(phone) {
   const chooser = phone.page.waitForEvent('filechooser');

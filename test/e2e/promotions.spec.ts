@@ -2,8 +2,9 @@ import {dayIn} from '../../functions/core/calendar';
 import {promotions} from '../../functions/plans/collections';
 import {addDays} from '../../models/time';
 import {onPlan, ownRate} from '../support/samples';
+import {aTown} from '../support/town';
 import {expect, test} from './fixtures';
-import {asSupplier, aTown, openRequest, requestOrder} from './shop';
+import {asSupplier, openRequest, requestOrder} from './steps';
 
 test('a promotion is saved once through faults, reaches the buyer and the dashboard, and ends early', async ({
   open,

@@ -1,8 +1,9 @@
 import {products, requests} from '../../functions/core/collections';
 import {addRequest} from '../support/market';
 import {anOrder} from '../support/orders';
+import {aTown} from '../support/town';
 import {expect, test} from './fixtures';
-import {asSupplier, aTown, openRequest, requestOrder} from './shop';
+import {asSupplier, openRequest, requestOrder} from './steps';
 
 const requestsOf = async (server, buyer) =>
   (await requests(server).where('buyerId', '==', buyer.id).get()).docs.map(

@@ -20,3 +20,17 @@ export async function finishRegistration(phone, {name, country, city}) {
   await phone.tap('Start');
   await phone.heading('Explore').waitFor();
 }
+
+export const asSupplier = ({owner}) => ({user: owner, role: 'supplier'});
+
+export async function requestOrder(phone, name, quantity) {
+  await phone.tap(new RegExp(name));
+  await phone.tap('Request order');
+  await phone.fill('Quantity', String(quantity));
+  await phone.tap('Send request');
+}
+
+export async function openRequest(phone, otherParty) {
+  await phone.tab('Requests');
+  await phone.tap(new RegExp(otherParty));
+}

@@ -1,6 +1,7 @@
 /* global localStorage, Storage */
+import {aTown} from '../support/town';
 import {expect, test} from './fixtures';
-import {aTown, requestOrder} from './shop';
+import {requestOrder} from './steps';
 
 test('damaged storage costs only what was cached', async ({open, server}) => {
   const town = await aTown(server);

@@ -1,3 +1,4 @@
+import {rmSync} from 'node:fs';
 import {emulatedServer} from '../../dev/stack/emulatedServer';
 import {startEmulators} from '../../dev/stack/emulators';
 import {checkPrerequisites} from '../../dev/stack/prerequisites';
@@ -14,6 +15,7 @@ export async function startTestStack({preview}) {
   }
   if (ownEmulators) {
     await checkPrerequisites(testStack);
+    rmSync(testStack.folder, {recursive: true, force: true});
   }
   await Promise.all([
     ownEmulators && startEmulators(testStack),

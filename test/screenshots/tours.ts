@@ -182,7 +182,10 @@ export async function selling(phone, shot) {
     buffer: Buffer.from(PRICE_LIST),
   });
   await phone.button(phone.t('priceLists.questions.next')).waitFor();
+  await phone.fill(phone.t('priceLists.questions.stock'), '10');
   await shot('import-columns');
   await tap('priceLists.questions.next');
   await shot('import-preview');
+  await phone.restart();
+  await tab('Catalog');
 }

@@ -13,6 +13,7 @@ import {
 import {emulatedServer} from '../../dev/stack/emulatedServer';
 import {addressOf, LOOPBACK} from '../../dev/stack/settings';
 import {runAction} from '../../functions/runAction';
+import {noteProject} from '../emulator/indexes';
 import {testStack} from '../emulator/settings';
 
 /** The project that the preview uses, in which triggers fire by themselves. */
@@ -24,6 +25,7 @@ export const liveServer = () => ({
 /** An empty project of its own, in which a test fires the triggers it wants. */
 export function isolatedServer(overrides = {}) {
   const projectId = `demo-${randomUUID().slice(0, 18)}`;
+  noteProject(projectId);
   return {
     ...emulatedServer({...testStack, projectId}),
     projectId,

@@ -1,12 +1,6 @@
 import {products} from '../../functions/core/collections';
 import {syncListings} from '../../functions/listings/syncListings';
-import {
-  addProduct,
-  addSupplier,
-  addUser,
-  newTown,
-  stored,
-} from '../support/market';
+import {addProduct, addSupplier, addUser, newTown, stored} from './market';
 
 /** A town of its own with one buyer, to which a test adds shops. */
 export async function aTown(server, buyerFields) {
@@ -35,18 +29,4 @@ export async function aTown(server, buyerFields) {
       };
     },
   };
-}
-
-export const asSupplier = ({owner}) => ({user: owner, role: 'supplier'});
-
-export async function requestOrder(phone, name, quantity) {
-  await phone.tap(new RegExp(name));
-  await phone.tap('Request order');
-  await phone.fill('Quantity', String(quantity));
-  await phone.tap('Send request');
-}
-
-export async function openRequest(phone, otherParty) {
-  await phone.tab('Requests');
-  await phone.tap(new RegExp(otherParty));
 }
