@@ -2,7 +2,6 @@ import {findConversion, rateOf} from '../../models/money/conversion';
 import {
   isAllIn,
   sumByProduct,
-  sumOf,
   type Amounts,
 } from '../../models/statistics/tally';
 import type {Supplier} from '../../models/suppliers/supplier';
@@ -43,35 +42,34 @@ async function rank(
 }
 
 /** Today's rates only put sales in other currencies in order; no amount shown is converted. */
+async function readWeights(server: Server, supplier: Supplier, sales: Amounts) {
+  const {localCurrency} = supplier;
+  const table = isAllIn(localCurrency, sales)
+    ? undefined
+    : (await currentRates(server).get()).data();
+  return Object.keys(sales).map(currency => ({
+    currency,
+    rate: Number(
+      rateOf(
+        findConversion(currency, localCurrency, table?.rates ?? {}, supplier),
+      ),
+    ),
+  }));
+}
+
 export async function readTopProducts(
   server: Server,
   supplier: Supplier,
   book: SalesBook,
   sheetIds: string[],
+  totalSales: Amounts,
 ) {
-  const {localCurrency} = supplier;
   const sold = (await readPresent(book.sheets, sheetIds)).flatMap(soldIn);
-  const table = sold.every(([, , sales]) => isAllIn(localCurrency, sales))
-    ? undefined
-    : (await currentRates(server).get()).data();
-  const rateFrom = (currency: string) =>
-    currency === localCurrency
-      ? 1
-      : Number(
-          rateOf(
-            findConversion(
-              currency,
-              localCurrency,
-              table?.rates ?? {},
-              supplier,
-            ),
-          ),
-        );
+  const weights = await readWeights(server, supplier, totalSales);
   const worthOf = (sales: Amounts) =>
-    sumOf(
-      Object.entries(sales).map(
-        ([currency, amount]) => Number(amount) * rateFrom(currency),
-      ),
+    weights.reduce(
+      (sum, {currency, rate}) => sum + Number(sales[currency] ?? 0) * rate,
+      0,
     );
 
   const top = await rank(

@@ -70,6 +70,8 @@ export async function readDashboard(
       ? readPresent(viewsBookOf(server, id).years, years).then(joinYears)
       : null,
   ]);
+  const history = {tallies, views};
+  const totals = figuresOf(history, days);
   const sheetsWith = (hasAny: (day: Day) => unknown) =>
     sheetsCovering(days.filter(hasAny), current.from);
   const [topProducts, mostViewed] = await Promise.all([
@@ -78,6 +80,7 @@ export async function readDashboard(
       supplier,
       book,
       sheetsWith(day => tallies[day]?.fulfilled),
+      totals.sales,
     ),
     views &&
       readMostViewed(
@@ -87,8 +90,6 @@ export async function readDashboard(
       ),
   ]);
 
-  const history = {tallies, views};
-  const totals = figuresOf(history, days);
   return {
     period,
     span: current,

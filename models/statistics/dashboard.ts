@@ -3,7 +3,7 @@ import type {Day} from '../time';
 import {daysOf, firstOfMonth, type Period, type Span} from './periods';
 import {isAllIn, sumOf, sumTallies, type Amounts, type Tally} from './tally';
 
-export interface History {
+interface History {
   tallies: Partial<Record<Day, Tally>>;
   /** Null on a plan that doesn't show them. */
   views: Partial<Record<Day, number>> | null;

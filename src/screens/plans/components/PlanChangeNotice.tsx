@@ -42,7 +42,6 @@ export function PlanChangeNotice({plan}: {plan: Plan}) {
         text={[cause, ...effects].join(' ')}
         action={{
           label: t('plans.change.dismiss'),
-          look: 'tinted',
           busy: isLoading || standing.loading,
           disabled: !online,
           onPress: () => attempt(dismiss().unwrap()),
