@@ -29,7 +29,11 @@ function readName(text: string): Word[] {
   const words: Word[] = [];
   let link: string | null = null;
   let opensPhrase = true;
-  wordsOf(text).forEach((word, index, all) => {
+  // Catalogs shorten "con" and "sin": "Agua C/G".
+  const spelled = text
+    .replace(/(^|\s)c\//gi, ' con ')
+    .replace(/(^|\s)s\//gi, ' sin ');
+  wordsOf(spelled).forEach((word, index, all) => {
     if (LINKS.has(word)) {
       // "Saco de arroz" and "2 kg de arroz" begin at "arroz".
       const isPrelude =

@@ -49,7 +49,8 @@ export const ALTERATIONS = keysOf(`
   ahumado ahumada almibar chips condensada congelado congelada conserva deshidratado deshidratada destilada
   encurtido encurtida esencia frito frita impalpable instantaneo instantanea media medio micelar mitad oxigenada
   polvo precocido rallado rallada relleno rellena sabor saborizado saborizada seco seca tonica
-  condensed dried flavored flavoured fried instant pickled powder powdered smoked sparkling tonic`);
+  condensed dried flavored flavoured fried instant pickled powder powdered smoked sparkling tonic
+  descafeinado decaf diet light zero`);
 
 /** What follows one of these describes the noun before it. */
 export const LINKS = new Set(

@@ -11,8 +11,9 @@ import {
   rankSuppliers,
   type BasketMarket,
   type BasketSearch,
+  type Sought,
 } from '../../models/basket/market';
-import {indexById, unique} from '../../models/collections';
+import {chunked, indexById, unique} from '../../models/collections';
 import {cellOf} from '../../models/geo/cells';
 import type {IndexedListing} from '../../models/listings/listing';
 import type {Backend} from './backend.service';
@@ -27,6 +28,7 @@ const SAMPLE_SIZE = 12;
 /** Firestore's 100 filters, of which each supplier in an `in` takes a full set. */
 const MAX_FILTERS = 98;
 const PAGE = 200;
+const ITEMS_AT_ONCE = 8;
 
 const hasAllWords = (keys: string[]) => (listing: IndexedListing) =>
   keys.every(key => listing.whole[key] === true);
@@ -59,6 +61,18 @@ async function readAmong(
     ...page.filter(hasAllWords(keys)),
     ...(last ? await readAmong(backend, supplierIds, keys, last.id) : []),
   ];
+}
+
+/** A few at a time, so that on a weak signal none waits out its patience in a queue. */
+async function forEachItem(
+  sought: Sought[],
+  read: (keys: string[]) => Promise<IndexedListing[]>,
+) {
+  const found: IndexedListing[][] = [];
+  for (const some of chunked(sought, ITEMS_AT_ONCE)) {
+    found.push(...(await Promise.all(some.map(({keys}) => read(keys)))));
+  }
+  return found;
 }
 
 /** First chooses the suppliers, then asks for every item among those same ones. */
@@ -96,12 +110,12 @@ export async function readBasketMarket(
     );
   }
 
-  const [named, ...samples] = await Promise.all([
+  const [named, samples] = await Promise.all([
     readListings(
       backend,
       sought.flatMap(item => item.productIds),
     ),
-    ...sought.map(({keys}) => sampleNearby(keys)),
+    forEachItem(sought, sampleNearby),
   ]);
   const supplierIds = unique([
     ...named.map(listing => listing.supplierId),
@@ -111,8 +125,8 @@ export async function readBasketMarket(
     .filter(isWelcome)
     .slice(0, MAX_BASKET_SUPPLIERS);
 
-  const matches = await Promise.all(
-    sought.map(({keys}) => readAmong(backend, supplierIds, keys)),
+  const matches = await forEachItem(sought, keys =>
+    readAmong(backend, supplierIds, keys),
   );
   forgetRates(backend);
   const compared = [

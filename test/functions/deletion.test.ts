@@ -136,6 +136,7 @@ async function aBusyAccount(server) {
     buyerId: customer.id,
     supplierId: leaver.id,
     cause: 'spam',
+    alsoBlock: false,
     note: business.name,
   });
   return {
