@@ -1,10 +1,9 @@
-import Big from 'big.js';
 import type {Decimal} from '../money/decimal';
 import type {Amount} from '../products/pack';
 
 export const MAX_LISTS = 100;
 export const MAX_LIST_ITEMS = 500;
-/** Keeps one account to half of the 6 MB that Android gives the app's storage. */
+/** All of them are read from the phone's storage at each start. */
 export const MAX_ITEMS_IN_ALL = 4000;
 export const MAX_LIST_NAME = 60;
 export const QUANTITY_RANGE = {min: 0.01, max: 9999};
@@ -67,11 +66,3 @@ export const BLANK_ITEM: Omit<ItemFields, 'label' | 'position'> = {
   bought: false,
   basketChoice: null,
 };
-
-/** One more or one fewer, or null where that leaves the range. */
-export function stepped(quantity: Decimal, step: 1 | -1) {
-  const next = Big(quantity).plus(step);
-  return next.lt(QUANTITY_RANGE.min) || next.gt(QUANTITY_RANGE.max)
-    ? null
-    : next.toFixed();
-}

@@ -29,7 +29,10 @@ const HEADING = new RegExp(`^#+ |:$|: ${MONEY}`);
 const SHARED_PRICE = new RegExp(` — ${MONEY}`);
 
 const TIMES_FIRST = new RegExp(`^(${DIGITS}) ?[x×] (.+)$`, 'i');
-const TIMES_LAST = new RegExp(String.raw`^(.+) \(?[x×] ?(${DIGITS})\)?$`, 'i');
+const TIMES_LAST = new RegExp(
+  String.raw`^(.*\D) \(?[x×] ?(${DIGITS})\)?$`,
+  'i',
+);
 const COUNT_FIRST = new RegExp(`^(${DIGITS})(?: (?:de )?(.+))?$`, 'i');
 const COUNT_LAST = new RegExp(
   String.raw`^(.+?)(?: ?[:=] ?|, | [-–] | \()(${DIGITS})\)?$`,
@@ -138,10 +141,14 @@ export function previewLine(
 /** A line's id is its text and which repeat it is, so it outlasts edits to the others. */
 export function previewList(text: string, sign: DecimalSign) {
   const lines = linesOf(text).filter(line => tidied(line) !== '');
-  const [only = ''] = lines;
+  // "arroz, 2 kg papa, aceite" on a single line is three things, and "arroz, 2 kg" one.
+  const parts = lines.flatMap(line => line.split(/[,;] +(?=\S)/));
+  const isRunOn =
+    lines.length === 1 &&
+    !CHAT_HEAD.test(text.trim()) &&
+    parts.every(part => previewLine(part, sign).item);
   const repeats = new Map<string, number>();
-  // "arroz, 2 kg papa, aceite" on a single line is three things.
-  return (lines.length === 1 ? only.split(/[,;] +(?=\S)/) : lines).map(line => {
+  return (isRunOn ? parts : lines).map(line => {
     repeats.set(line, (repeats.get(line) ?? 0) + 1);
     return previewLine(line, sign, `${repeats.get(line)} ${line}`);
   });

@@ -2,9 +2,10 @@ import Big from 'big.js';
 import {indexById} from '../collections';
 import {offerOf, quoteOffer, type Offer} from '../listings/offer';
 import type {MarketRates, RateSettings} from '../money/conversion';
-import {measured, measureOf, samePack} from '../products/pack';
+import {packsCovering, samePack} from '../products/pack';
 import type {Instant} from '../time';
 import {QUANTITY_RANGE, type ListItem} from './list';
+import {amountNeeded} from './quantity';
 import {sumItems} from './totals';
 
 /** An item's link and price. The offer must be in the list's currency. */
@@ -40,19 +41,11 @@ export interface PriceMove {
   after: ListItem;
 }
 
-/** When a pack changes size, the whole packs that cover the same amount. */
-function packsToday({link, quantity, wanted}: ListItem, {pack}: Offer) {
-  const needed =
-    wanted ??
-    (link?.pack && {
-      ...link.pack,
-      size: Big(link.pack.size).times(quantity).toFixed(),
-    });
-  if (!pack || !needed || measureOf(needed.unit) !== measureOf(pack.unit)) {
-    return quantity;
-  }
-  const packs = measured(needed).div(measured(pack)).round(0, Big.roundUp);
-  return String(Math.min(packs.toNumber(), QUANTITY_RANGE.max));
+/** As listed or, if the pack has changed size, the whole packs that cover as much. */
+export function packsToday(item: ListItem, {pack}: Offer) {
+  const needed = !samePack(item.link?.pack ?? null, pack) && amountNeeded(item);
+  const packs = needed && packsCovering(needed, pack);
+  return packs ? String(Math.min(packs, QUANTITY_RANGE.max)) : item.quantity;
 }
 
 function moveOf(

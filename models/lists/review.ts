@@ -9,14 +9,15 @@ import {
 } from '../requests/request';
 import type {Instant} from '../time';
 import type {ItemEdit, ListItem} from './list';
-import type {Shortage} from './prices';
+import {packsToday, type Shortage} from './prices';
 
 /** The request that each item was last sent in. */
 export type SentItems = Partial<
   Record<string, {requestId: string; status: RequestStatus}>
 >;
 
-export type WhyLeftOut = Shortage | 'bought' | 'notLinked' | 'ownBusiness';
+export type WhyLeftOut =
+  Shortage | 'bought' | 'notChosen' | 'notLinked' | 'ownBusiness';
 
 export interface ListOrder {
   id: string;
@@ -42,16 +43,21 @@ interface Facts {
   offers: Offer[];
   sent: SentItems;
   buyerId: string;
+  /** The items of a chosen basket, when only those are to be sent. */
+  itemIds?: string[];
   now: Instant;
 }
 
 function whyLeftOut(
   item: ListItem,
   offer: Offer | undefined,
-  buyerId: string,
+  {buyerId, itemIds}: Facts,
 ): WhyLeftOut | null {
   if (item.bought) {
     return 'bought';
+  }
+  if (itemIds && !itemIds.includes(item.id)) {
+    return 'notChosen';
   }
   if (!offer) {
     return item.link ? 'gone' : 'notLinked';
@@ -63,20 +69,22 @@ function whyLeftOut(
 }
 
 /** The requests that a list's unsent items make, and those that make none. */
-export function reviewList(
-  items: ListItem[],
-  {offers, sent, buyerId, now}: Facts,
-) {
+export function reviewList(items: ListItem[], facts: Facts) {
+  const {offers, sent, now} = facts;
   const offerById = indexById(offers);
   const judged = items
     .filter(item => !isOrdered(item, sent))
     .map(item => {
       const offer = item.link ? offerById[item.link.productId] : undefined;
-      return {item, offer, why: whyLeftOut(item, offer, buyerId)};
+      return {item, offer, why: whyLeftOut(item, offer, facts)};
     });
-  const wanted = judged.flatMap(({item, offer, why}) =>
-    offer && !why ? {item, offer, quantity: item.quantity} : [],
-  );
+  const wanted = judged.flatMap(({item, offer, why}) => {
+    if (!offer || why) {
+      return [];
+    }
+    const quantity = packsToday(item, offer);
+    return {item: {...item, quantity}, offer, quantity};
+  });
   const orders = draftRequests(wanted, now).map((draft): ListOrder => {
     const productIds = draft.lines.map(line => line.productId);
     return {
@@ -108,10 +116,10 @@ export const editsAfterSending = (
   request: OrderRequest,
 ): ItemEdit[] =>
   request.lines.flatMap(line =>
-    itemsOfLine(items, line).map(({id, link}, _, repeats) => ({
+    itemsOfLine(items, line).map(({id, link, quantity}, _, repeats) => ({
       id,
       link: link && {...link, pack: line.pack},
       ...(line.unitPriceLocal !== null && {estPrice: line.unitPriceLocal}),
-      ...(repeats.length === 1 && {quantity: String(line.quantity)}),
+      quantity: repeats.length === 1 ? String(line.quantity) : quantity,
     })),
   );

@@ -36,6 +36,15 @@ export const itemFormSchema = quickItemSchema.concat(
   productFormSchema.pick(['packSize', 'unit']),
 );
 
+export const fieldsOfForm = ({
+  packSize: size,
+  unit,
+  ...fields
+}: InferType<typeof itemFormSchema>) => ({
+  ...fields,
+  wanted: size && unit ? {size, unit} : null,
+});
+
 /** An empty `listId` asks for a new list, which then needs its name. */
 export const addToListSchema = quickItemSchema.omit(['label']).shape({
   listId: string().defined(),

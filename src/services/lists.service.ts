@@ -7,6 +7,7 @@ import {
   query,
   serverTimestamp,
   setDoc,
+  waitForPendingWrites,
   where,
   type DocumentSnapshot,
 } from 'firebase/firestore';
@@ -63,9 +64,14 @@ export function listServer(
       );
       await inTime(setDoc(clock, {readAt: serverTimestamp()}));
       const phoneTime = now();
-      const readAt = (await readOne(clock))?.readAt;
-      if (!readAt) {
-        throw new Refusal('common.refusals.offline');
+      let readAt = (await readOne(clock))?.readAt;
+      // It is blank while an overlapping reading's write is on its way.
+      while (readAt === null) {
+        await inTime(waitForPendingWrites(db));
+        readAt = (await readOne(clock))?.readAt;
+      }
+      if (readAt === undefined) {
+        throw new Refusal('common.refusals.notFound');
       }
       return {serverTime: Math.floor(readAt), phoneTime};
     },

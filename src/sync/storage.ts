@@ -1,6 +1,7 @@
 // One value for each list and each item, its outbox included: an edit is
 // stored in one small write, and a damaged value takes nothing else with it.
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import {chunked} from '../../models/collections';
 import {isList, type Address} from '../../models/lists/documents';
 import {
   copyAt,
@@ -13,6 +14,9 @@ import {
 
 /** Raise it with any change to a stored shape, and carry the old keys over in `load`. */
 const VERSION = 1;
+
+/** Android asks SQLite for all keys in one query, which older versions cap at 999. */
+const KEYS_AT_ONCE = 250;
 
 type Progress = Pick<Ledger, 'pulledTo' | 'clock'>;
 
@@ -64,15 +68,23 @@ export function ledgerStorage(storage: AsyncStorage) {
   const keysUnder = async (prefix: string) =>
     (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 
-  const remove = async (keys: string[]) =>
-    keys.length > 0 && storage.removeMany(keys);
+  const remove = (keys: string[]) =>
+    Promise.all(
+      chunked(keys, KEYS_AT_ONCE).map(some => storage.removeMany(some)),
+    );
+
+  const writeProgress = ({uid, pulledTo, clock}: Ledger) =>
+    storage.setItem(progressKey(uid), JSON.stringify({pulledTo, clock}));
 
   async function load(uid: string): Promise<Ledger> {
-    const keys = await keysUnder(prefixOf(uid));
-    const {[progressKey(uid)]: progressText, ...texts} =
-      keys.length > 0
-        ? await storage.getMany(keys)
-        : ({} as Record<string, null>);
+    const found = await Promise.all(
+      chunked(await keysUnder(prefixOf(uid)), KEYS_AT_ONCE).map(keys =>
+        storage.getMany(keys),
+      ),
+    );
+    const {[progressKey(uid)]: progressText, ...texts} = Object.fromEntries(
+      found.flatMap(each => Object.entries(each)),
+    );
     const progress = parsed(progressText, isWholeProgress);
     const copies = Object.values(texts).map(text => parsed(text, isWholeCopy));
     const damaged = Object.keys(texts).filter((_, index) => !copies[index]);
@@ -80,7 +92,9 @@ export function ledgerStorage(storage: AsyncStorage) {
     if (damaged.length > 0) {
       // Pulling from the start brings back what the server has of them.
       ledger.pulledTo = 0;
-      await remove([progressKey(uid), ...damaged]).catch(() => {});
+      await writeProgress(ledger)
+        .then(() => remove(damaged))
+        .catch(() => {});
     }
     return withCopies(
       ledger,
@@ -110,10 +124,7 @@ export function ledgerStorage(storage: AsyncStorage) {
     await write(confirmed.filter(copy => !isList(copy)));
     await write(confirmed.filter(isList));
     if (pulledTo !== stored.pulledTo || clock !== stored.clock) {
-      await storage.setItem(
-        progressKey(uid),
-        JSON.stringify({pulledTo, clock}),
-      );
+      await writeProgress(next);
     }
   }
 

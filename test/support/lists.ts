@@ -52,12 +52,23 @@ export async function addList(server, user, listFields, items) {
   return added;
 }
 
-/** A user's lists as the server has them. */
-export async function storedLists(server, user) {
+export async function listSnapshots(server, user) {
   const found = await Promise.all(
     LIST_COLLECTIONS.map(name =>
       server.db.collection(`users/${user.id}/${name}`).get(),
     ),
   );
-  return listsOfDocuments(found.flatMap(({docs}) => docs));
+  return found.flatMap(({docs}) => docs);
+}
+
+/** A user's lists as the server has them. */
+export const storedLists = async (server, user) =>
+  listsOfDocuments(await listSnapshots(server, user));
+
+/** Opens the list that `addList` names by default, on a phone in the browser. */
+export async function openList(phone, name = 'Market') {
+  await phone.tab('Lists');
+  await phone.tap(new RegExp(`^${name}`));
+  await phone.heading(name).waitFor();
+  return phone;
 }

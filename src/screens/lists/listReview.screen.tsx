@@ -16,12 +16,12 @@ import {OrderCard} from './components/OrderCard';
 import {WithList} from './components/WithList';
 import {useListReview} from './useListReview';
 
-function ListReview({view}: {view: ListView}) {
+function ListReview({view, itemIds}: {view: ListView; itemIds?: string[]}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {goBack} = useAppNavigation();
   const {loaded, orders, leftOut, offers, requests, failures, sendingId, form} =
-    useListReview(view);
+    useListReview(view, itemIds);
 
   function ownButton(order: ListOrder) {
     const failure = failures[order.id];
@@ -94,6 +94,6 @@ function ListReview({view}: {view: ListView}) {
 
 export const ListReviewScreen = ({route}: ScreenProps<'ListReview'>) => (
   <WithList listId={route.params.listId}>
-    {view => <ListReview view={view} />}
+    {view => <ListReview view={view} itemIds={route.params.itemIds} />}
   </WithList>
 );

@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ListItem} from '../../../models/lists/list';
 import type {PriceMove} from '../../../models/lists/prices';
+import {looseAmount} from '../../../models/lists/quantity';
 import {itemTotal} from '../../../models/lists/totals';
 import {samePack} from '../../../models/products/pack';
 import type {ListView} from '../../features/lists/listViews';
@@ -88,4 +89,16 @@ export function totalText(
   return total === null
     ? undefined
     : `${t('requests.total')}: ${format.money(total, currency)}`;
+}
+
+/** "Price of 2 kg" for a loose amount, which "Price each" would leave in doubt. */
+export function priceLabel(
+  item: Parameters<typeof looseAmount>[0],
+  t: TFunction,
+  format: Formatter,
+) {
+  const loose = looseAmount(item);
+  return loose
+    ? t('lists.item.priceFor', {amount: format.amount(loose)})
+    : t('lists.item.price');
 }

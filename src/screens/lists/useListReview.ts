@@ -25,7 +25,7 @@ import {useUndoable} from './useUndoable';
 
 const noteSchema = quickOrderSchema.pick(['note']);
 
-export function useListReview(view: ListWithItems) {
+export function useListReview(view: ListWithItems, itemIds?: string[]) {
   const {t} = useTranslation();
   const {toast} = useOverlays();
   const buyerId = useAccount().id;
@@ -48,6 +48,7 @@ export function useListReview(view: ListWithItems) {
     offers,
     sent: sentItemsOf(requests),
     buyerId,
+    itemIds,
     now,
   });
 

@@ -4,6 +4,7 @@ import {quickItemSchema} from '../../../models/lists/schemas';
 import {useFormat} from '../../context/localeContext';
 import {NOT_SAVED, useForm} from '../../hooks/useForm';
 import {useListEdits} from '../../hooks/useLists';
+import {priceLabel} from './listText';
 import {useOpenPaste} from './usePastedList';
 
 const BLANK = {label: '', quantity: '1', estPrice: ''};
@@ -27,15 +28,12 @@ export function useQuickEntry(listId: string, onAdded: () => void) {
   });
   const {label, quantity} = form.values;
   const add = () => label.trim() !== '' && form.submit();
-  const wanted =
-    quantity === '1' && previewLine(label, format.decimalSign).item?.wanted;
+  const wanted = previewLine(label, format.decimalSign).item?.wanted ?? null;
 
   return {
     form,
     add,
-    priceLabel: wanted
-      ? t('lists.item.priceFor', {amount: format.amount(wanted)})
-      : t('lists.item.price'),
+    priceLabel: priceLabel({quantity, wanted}, t, format),
     /** The field takes line breaks, or a pasted list would arrive as one line. */
     type(text: string) {
       const lines = linesOf(text);

@@ -113,7 +113,7 @@ export const ItemRow = memo(function Item({
           ) : (
             <Stepper
               item={item}
-              onChange={next => actions.edit({id, quantity: next})}
+              onChange={changes => actions.edit({id, ...changes})}
             />
           )}
         </Column>

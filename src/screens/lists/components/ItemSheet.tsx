@@ -2,7 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {changedFields} from '../../../../models/collections';
 import type {ListItem} from '../../../../models/lists/list';
-import {itemFormSchema} from '../../../../models/lists/schemas';
+import {byHand} from '../../../../models/lists/quantity';
+import {fieldsOfForm, itemFormSchema} from '../../../../models/lists/schemas';
 import type {Unit} from '../../../../models/products/pack';
 import {Button} from '../../../components/Button';
 import {Row} from '../../../components/layout';
@@ -14,7 +15,7 @@ import {useFormat} from '../../../context/localeContext';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useForm} from '../../../hooks/useForm';
 import {useListEdits} from '../../../hooks/useLists';
-import {totalText} from '../listText';
+import {priceLabel, totalText} from '../listText';
 import {PacksField} from './PacksField';
 
 interface Props {
@@ -51,10 +52,9 @@ export function ItemSheet({
       packSize: format.editable(item.wanted?.size ?? null),
       unit: (item.wanted?.unit ?? '') as Unit | '',
     },
-    async save({packSize: size, unit, ...fields}) {
-      const wanted = size && unit ? {size, unit} : null;
+    async save(typed) {
       editItems(item.listId, [
-        {id, ...changedFields(opened, {...fields, wanted})},
+        {id, ...byHand(item, changedFields(opened, fieldsOfForm(typed)))},
       ]);
       onClose();
     },
@@ -82,7 +82,11 @@ export function ItemSheet({
       {!!form.failure && <Notice tone="danger" text={form.failure} />}
       <TextField
         {...form.field('estPrice')}
-        label={t(item.bought ? 'lists.item.pricePaid' : 'lists.item.price')}
+        label={priceLabel(
+          {...item, ...(form.valid && fieldsOfForm(form.valid))},
+          t,
+          format,
+        )}
         hint={
           form.valid ? totalText(form.valid, currency, t, format) : undefined
         }

@@ -9,6 +9,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {FloatingBar} from '../../../components/FloatingBar';
 import {Column} from '../../../components/layout';
 import {useFormat} from '../../../context/localeContext';
+import {themedStyles} from '../../../context/lookContext';
 import type {ListView} from '../../../features/lists/listViews';
 import {useListEdits} from '../../../hooks/useLists';
 import {GUTTER} from '../../../theme/theme';
@@ -20,11 +21,13 @@ import {BudgetFigures} from './BudgetFigures';
 import {ItemRow, type ItemActions} from './ItemRow';
 import {ItemSheet} from './ItemSheet';
 import {ListHead} from './ListHead';
+import {PriceNews} from './PriceNews';
 import {QuickEntry} from './QuickEntry';
 
 export function Items({view, onReorder}: {view: ListView; onReorder(): void}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const styles = useStyles();
   const edits = useListEdits();
   const undoable = useUndoable();
   const {
@@ -91,7 +94,7 @@ export function Items({view, onReorder}: {view: ListView; onReorder(): void}) {
             paddingBottom: barHeight + 2 * GUTTER,
           }}
           ListHeaderComponent={
-            items.length > 0 ? <ListHead view={view} moves={moves} /> : null
+            items.length > 0 ? <ListHead view={view} /> : null
           }
           ListEmptyComponent={
             <EmptyState
@@ -108,7 +111,9 @@ export function Items({view, onReorder}: {view: ListView; onReorder(): void}) {
           }
         />
         <FloatingBar
+          style={styles.bar}
           onLayout={event => setBarHeight(event.nativeEvent.layout.height)}>
+          {moves.length > 0 && <PriceNews list={view.list} moves={moves} />}
           <BudgetFigures view={view} />
           <QuickEntry {...{listId, currency, onAdded}} />
         </FloatingBar>
@@ -129,6 +134,6 @@ export function Items({view, onReorder}: {view: ListView; onReorder(): void}) {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: {flex: 1},
-});
+const useStyles = themedStyles(colors =>
+  StyleSheet.create({fill: {flex: 1}, bar: {borderColor: colors.primary}}),
+);

@@ -9,6 +9,7 @@ import {Txt} from '../../../components/Txt';
 
 const TONES = {
   bought: 'success',
+  notChosen: 'primary',
   notLinked: 'primary',
   ownBusiness: 'primary',
   gone: 'danger',

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {stepped, type ListItem} from '../../../../models/lists/list';
-import type {Decimal} from '../../../../models/money/decimal';
+import type {ItemFields, ListItem} from '../../../../models/lists/list';
+import {looseAmount, stepped} from '../../../../models/lists/quantity';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/layout';
 import {Txt} from '../../../components/Txt';
@@ -9,7 +9,7 @@ import {useFormat} from '../../../context/localeContext';
 
 interface Props {
   item: ListItem;
-  onChange(quantity: Decimal): void;
+  onChange(changes: Partial<ItemFields>): void;
 }
 
 export function Stepper({item, onChange}: Props) {
@@ -17,7 +17,7 @@ export function Stepper({item, onChange}: Props) {
   const format = useFormat();
 
   function button(way: 'increase' | 'decrease') {
-    const next = stepped(item.quantity, way === 'increase' ? 1 : -1);
+    const next = stepped(item, way === 'increase' ? 1 : -1);
     return (
       <IconButton
         icon={
@@ -34,7 +34,9 @@ export function Stepper({item, onChange}: Props) {
   return (
     <Row gap={0} style={styles.stepper}>
       {button('decrease')}
-      <Txt kind="name">{format.number(item.quantity)}</Txt>
+      <Txt kind="name">
+        {format.number(looseAmount(item)?.size ?? item.quantity)}
+      </Txt>
       {button('increase')}
     </Row>
   );
