@@ -3,7 +3,7 @@ import {chunked, indexById, unique} from '../../models/collections';
 import {Refusal} from '../../models/refusal';
 import {changedLines} from '../../models/requests/draft';
 import {freezeRequest} from '../../models/requests/freeze';
-import {stands} from '../../models/requests/request';
+import {stands, type OrderRequest} from '../../models/requests/request';
 import type {Order} from '../../models/requests/schemas';
 import type {Caller} from '../core/area';
 import {
@@ -39,60 +39,75 @@ async function refuseSentItems(
   }
 }
 
+/** Takes no locks, so that buyers never hold up a supplier's own edits. */
+async function priceOrder(server: Server, buyer: Caller, order: Order) {
+  const [business, rateTable, ordered, blocks] = await server.db.runTransaction(
+    snapshot =>
+      Promise.all([
+        snapshot.get(suppliers(server).doc(order.supplierId)),
+        snapshot.get(currentRates(server)),
+        readEach(
+          snapshot,
+          products(server),
+          unique(order.lines.map(line => line.productId)),
+        ),
+        snapshot.getAll(
+          server.db.doc(`users/${buyer.id}/blocks/${order.supplierId}`),
+          server.db.doc(`users/${order.supplierId}/blocks/${buyer.id}`),
+        ),
+      ]),
+    {readOnly: true},
+  );
+  const supplier = business.data();
+  if (!supplier?.published) {
+    throw new Refusal('requests.refusals.supplierGone');
+  }
+  if (blocks.some(block => block.exists)) {
+    throw new Refusal('requests.refusals.blocked');
+  }
+  return freezeRequest(order, {
+    buyer,
+    supplier,
+    products: indexById(ordered.filter(product => product !== undefined)),
+    rates: rateTable.data()?.rates ?? {},
+    now: server.now(),
+  });
+}
+
+function repeated(request: OrderRequest, buyer: Caller) {
+  if (request.buyerId !== buyer.id) {
+    throw new Refusal('common.refusals.notAllowed');
+  }
+  return {sent: true, request};
+}
+
 /** The app makes the id, so a double tap or a retry finds the first request. */
 export async function sendRequest(server: Server, buyer: Caller, order: Order) {
   if (order.supplierId === buyer.id) {
     throw new Refusal('requests.refusals.ownBusiness');
   }
   const reference = requests(server).doc(order.id);
+  const earlier = (await reference.get()).data();
+  if (earlier) {
+    return repeated(earlier, buyer);
+  }
 
+  const request = await priceOrder(server, buyer, order);
+  if (changedLines(order, request).length > 0) {
+    return {sent: false, request};
+  }
+
+  const {listItemIds} = order;
   return server.db.runTransaction(async transaction => {
-    const sent = (await transaction.get(reference)).data();
-    if (sent && sent.buyerId !== buyer.id) {
-      throw new Refusal('common.refusals.notAllowed');
+    const twin = (await transaction.get(reference)).data();
+    if (twin) {
+      return repeated(twin, buyer);
     }
-    if (sent) {
-      return {sent: true, request: sent};
-    }
-
-    const {listItemIds} = order;
     await refuseSentItems(server, transaction, buyer, listItemIds ?? []);
-
-    const [business, rateTable, ordered, blocks] = await Promise.all([
-      transaction.get(suppliers(server).doc(order.supplierId)),
-      transaction.get(currentRates(server)),
-      readEach(
-        transaction,
-        products(server),
-        unique(order.lines.map(line => line.productId)),
-      ),
-      transaction.getAll(
-        server.db.doc(`users/${buyer.id}/blocks/${order.supplierId}`),
-        server.db.doc(`users/${order.supplierId}/blocks/${buyer.id}`),
-      ),
-    ]);
-    const supplier = business.data();
-    if (!supplier?.published) {
-      throw new Refusal('requests.refusals.supplierGone');
-    }
-    if (blocks.some(block => block.exists)) {
-      throw new Refusal('requests.refusals.blocked');
-    }
-
-    const request = freezeRequest(order, {
-      buyer,
-      supplier,
-      products: indexById(ordered.filter(product => product !== undefined)),
-      rates: rateTable.data()?.rates ?? {},
-      now: server.now(),
-    });
-    const asSeen = changedLines(order, request).length === 0;
-    if (asSeen) {
-      transaction.create(
-        reference,
-        listItemIds ? {...request, listItemIds} : request,
-      );
-    }
-    return {sent: asSeen, request};
+    transaction.create(
+      reference,
+      listItemIds ? {...request, listItemIds} : request,
+    );
+    return {sent: true, request};
   });
 }

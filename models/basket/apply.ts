@@ -1,9 +1,9 @@
 import type {ItemEdit} from '../lists/list';
 import {linkedTo} from '../lists/prices';
+import {amountNeeded} from '../lists/quantity';
 import {samePack} from '../products/pack';
 import {packField} from '../products/schemas';
 import type {Instant} from '../time';
-import {amountNeeded} from './need';
 import type {BasketPlan} from './plan';
 
 /** The edits that put a plan on its list. Items keep the buyer's own words. */

@@ -1,8 +1,9 @@
 import Big from 'big.js';
 import {quoteOffer, type Offer} from '../listings/offer';
 import type {ListItem} from '../lists/list';
+import {amountNeeded} from '../lists/quantity';
 import {lineTotal, type Decimal} from '../money/decimal';
-import {packsCovering, samePack, type Amount} from '../products/pack';
+import {packsCovering, samePack} from '../products/pack';
 import {wholePacks} from '../requests/draft';
 import {PACKS_RANGE} from '../requests/request';
 import type {Instant} from '../time';
@@ -14,20 +15,6 @@ export interface Purchase {
   packs: number;
   cost: Decimal;
 }
-
-/** Null when the item only counts packs, of whatever size. */
-export const amountNeeded = ({
-  wanted,
-  link,
-  quantity,
-}: ListItem): Amount | null =>
-  wanted ??
-  (link?.pack
-    ? {
-        unit: link.pack.unit,
-        size: Big(link.pack.size).times(quantity).toFixed(),
-      }
-    : null);
 
 export const pinnedIdOf = ({basketChoice}: ListItem) =>
   basketChoice?.kind === 'pinned' ? basketChoice.productId : null;

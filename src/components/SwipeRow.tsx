@@ -1,5 +1,5 @@
-import type {PropsWithChildren} from 'react';
-import {StyleSheet} from 'react-native';
+import {useState, type PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {themedStyles} from '../context/lookContext';
 import type {NamedAction} from './ActionMenu';
@@ -14,9 +14,13 @@ export function SwipeRow({
   children,
 }: PropsWithChildren<{actions: NamedAction[]}>) {
   const styles = useStyles();
+  // A row that is being swiped takes no press when it is let go.
+  const [swiped, setSwiped] = useState(false);
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableWillClose={() => setSwiped(false)}
       renderRightActions={(_progress, _translation, row) => (
         <Row aria-hidden style={styles.actions}>
           {actions.map(action => (
@@ -36,7 +40,7 @@ export function SwipeRow({
           ))}
         </Row>
       )}>
-      {children}
+      <View style={swiped && styles.swiped}>{children}</View>
     </Swipeable>
   );
 }
@@ -53,6 +57,7 @@ const useStyles = themedStyles(colors =>
       borderRadius: 16,
       backgroundColor: colors.primaryFill,
     },
+    swiped: {pointerEvents: 'none'},
     danger: {backgroundColor: colors.dangerFill},
   }),
 );

@@ -1,5 +1,5 @@
-import {amountNeeded} from '../../../models/basket/need';
 import type {ListItem} from '../../../models/lists/list';
+import {amountNeeded} from '../../../models/lists/quantity';
 import {useFormat} from '../../context/localeContext';
 
 /** An item as the buyer wrote it, with how much of it they need. */
