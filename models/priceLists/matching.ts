@@ -99,10 +99,11 @@ export function matchItems(items: Item[], catalog: Product[]) {
   for (let paired = -1; paired < matches.size;) {
     paired = matches.size;
     pairBy(({identity}) => identity);
-    pairBy(({code}) => (isRepeated(code) ? '' : code));
+
     pairBy(({code, name}) => `${code}\n${name}`);
     // Excel drops the zeros of 00213 when it opens a CSV.
     pairBy(({code, name}) => `${code.replace(/^0+/, '')}\n${name}`);
+    pairBy(({code}) => (isRepeated(code) ? '' : code));
     pairBy(({name, pack}) => `${name}\n${pack}`);
     pairBy(({name}) => name);
   }

@@ -4,7 +4,7 @@ import {currenciesInHeader} from './currencySigns';
 import {readItem, type Item, type RowCells} from './item';
 import {surveyColumn} from './numbers';
 import {remarkOn, type Note, type Problem, type Remark} from './remarks';
-import {oneLine, type Table, type TableRow} from './table';
+import {oneLine, type Cell, type Table, type TableRow} from './table';
 import {isTotalLabel} from './words';
 
 export interface Reading {
@@ -30,11 +30,12 @@ function cellPicker(headers: string[], columns: Columns) {
   const {options, handle} = variantColumns(headers, columns);
   const parents = new Map<string, RowCells>();
   return ({number, cells}: TableRow): RowCells => {
-    const own = {row: number} as RowCells;
+    const picked = {} as Record<Field, Cell>;
     for (const field of FIELDS) {
-      Object.assign(own, {[field]: cells[columns[field] ?? -1] ?? ''});
+      const index = columns[field];
+      picked[field] = index === undefined ? '' : (cells[index] ?? '');
     }
-    own.name = oneLine(own.name);
+    const own = {...picked, row: number, name: oneLine(picked.name)};
     const family = oneLine(cells[handle] ?? '').toLowerCase();
     if (own.name) {
       parents.set(family, own);

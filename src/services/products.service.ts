@@ -55,11 +55,8 @@ export const watchCatalog = (
 export const watchWholeCatalog = (backend: Backend, uid: string) =>
   watchAll(catalog(backend, uid, 'all'));
 
-export const countCatalog = (
-  backend: Backend,
-  uid: string,
-  filter: CatalogFilter,
-) => readCount(catalog(backend, uid, filter));
+const countCatalog = (backend: Backend, uid: string, filter: CatalogFilter) =>
+  readCount(catalog(backend, uid, filter));
 
 export const countByFilter = async (backend: Backend, uid: string) =>
   Object.fromEntries(

@@ -19,6 +19,18 @@ async function openCatalog({server, open}, products) {
   return {phone, storedOf};
 }
 
+/** Listeners go on, so the list shows what each lost call did. */
+const loseActionReplies = phone =>
+  phone.page.route('**/caserito-act', async route => {
+    const request = route.request();
+    await fetch(request.url(), {
+      method: 'POST',
+      headers: request.headers(),
+      body: request.postData(),
+    });
+    await route.abort();
+  });
+
 const plain = (name, fields) => ({name, pack: null, ...fields});
 
 test('check 8: a Free supplier with 30 products who taps Add product is prompted to upgrade', async ({
@@ -65,10 +77,13 @@ test('a supplier searches, filters, restocks, publishes and deletes, and sees th
   await phone.tap('Select products');
   await phone.tap('Select all');
   await phone.checkbox(/Sal/).click();
+  await loseActionReplies(phone);
   await phone.tap('Unpublish');
+  await expect(phone.text(phone.t('common.refusals.offline'))).toBeVisible();
+  await expect(phone.text('2 selected')).toBeVisible();
   await expect(phone.radio('Drafts (2)')).toBeVisible();
-  await phone.tap('Select products');
-  await phone.checkbox(/Azúcar/).click();
+  await phone.page.unrouteAll({behavior: 'wait'});
+  await phone.checkbox(/Café/).click();
   await phone.tap('Delete');
   await expect(phone.text('Delete 1 product?')).toBeVisible();
   await phone.tap('Delete');
@@ -90,16 +105,7 @@ test('a percentage is applied once, through lost replies and a restart', async (
     plain('Arroz'),
     plain('Sal', {price: '1.15'}),
   ]);
-  // Only the callable's replies are lost, so the list shows the new prices meanwhile.
-  await phone.page.route('**/caserito-act', async route => {
-    const request = route.request();
-    await fetch(request.url(), {
-      method: 'POST',
-      headers: request.headers(),
-      body: request.postData(),
-    });
-    await route.abort();
-  });
+  await loseActionReplies(phone);
   async function raiseAll() {
     await phone.tap('Select products');
     await phone.tap('Select all');

@@ -6,7 +6,6 @@ import {
   actOnProducts,
   changeProducts,
   countByFilter,
-  countCatalog,
   editProduct,
   watchCatalog,
   watchProduct,
@@ -19,7 +18,7 @@ import {fromFeed, fromService} from '../endpoints';
 export const {
   useCatalogQuery,
   useWholeCatalogQuery,
-  useCatalogCountQuery,
+
   useFilterCountsQuery,
   useProductQuery,
   useAddProductMutation,
@@ -37,11 +36,6 @@ export const {
     ),
     wholeCatalog: build.query(
       fromFeed(({backend, uid}) => watchWholeCatalog(backend, uid)),
-    ),
-    catalogCount: build.query(
-      fromService(({backend, uid}, filter: CatalogFilter) =>
-        countCatalog(backend, uid, filter),
-      ),
     ),
     filterCounts: build.query(
       fromService(({backend, uid}) => countByFilter(backend, uid)),

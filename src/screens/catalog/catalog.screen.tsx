@@ -52,6 +52,7 @@ export function CatalogScreen() {
     onPress: () => navigate('ImportPriceList'),
   };
 
+  const isNarrowed = text !== '' || filter !== 'all';
   function showAll() {
     setText('');
     setFilter('all');
@@ -77,18 +78,20 @@ export function CatalogScreen() {
           onChange={setText}
         />
       }>
-      <ChipStrip first>
-        {CATALOG_FILTERS.map(each => (
-          <Chip
-            key={each}
-            role="radio"
-            label={t(`priceLists.catalog.filters.${each}`)}
-            count={counts && format.number(counts[each])}
-            chosen={each === filter}
-            onPress={() => setFilter(each)}
-          />
-        ))}
-      </ChipStrip>
+      {(isNarrowed || shown.data?.length !== 0) && (
+        <ChipStrip first>
+          {CATALOG_FILTERS.map(each => (
+            <Chip
+              key={each}
+              role="radio"
+              label={t(`priceLists.catalog.filters.${each}`)}
+              count={counts && format.number(counts[each])}
+              chosen={each === filter}
+              onPress={() => setFilter(each)}
+            />
+          ))}
+        </ChipStrip>
+      )}
       <Column grow gap={0}>
         <Loaded from={shown}>
           {products => (
@@ -109,7 +112,7 @@ export function CatalogScreen() {
                 <EmptyCatalog
                   add={add}
                   importList={importList}
-                  onShowAll={text || filter !== 'all' ? showAll : undefined}
+                  onShowAll={isNarrowed ? showAll : undefined}
                 />
               }
               onEndReached={showMore}

@@ -4,12 +4,13 @@ import {
   passesFilter,
   type CatalogFilter,
 } from '../../../models/products/catalogFilter';
+import {matchingProducts} from '../../../models/products/catalogSearch';
 import type {Product} from '../../../models/products/product';
 import {
   useCatalogQuery,
   useFilterCountsQuery,
 } from '../../features/products/productsApi';
-import {matchingProducts, useCatalogSearch} from '../../hooks/useCatalogSearch';
+import {useCatalogSearch} from '../../hooks/useCatalogSearch';
 import {useDebounced} from '../../hooks/useDebounced';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLivePages} from '../../hooks/useLivePages';

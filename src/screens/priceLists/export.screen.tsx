@@ -1,6 +1,6 @@
 import {useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+
 import {PERIODS, type Period} from '../../../models/priceLists/schemas';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
@@ -51,7 +51,7 @@ export function ExportScreen() {
           <SendButton {...catalog} />
         </ExportCard>
         <ExportCard kind="requests" icon="receipt-outline">
-          <Row wrap gap={0} style={styles.periods}>
+          <Row wrap gap={6}>
             {PERIODS.map(each => (
               <Chip
                 key={each}
@@ -71,5 +71,3 @@ export function ExportScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({periods: {columnGap: 8}});

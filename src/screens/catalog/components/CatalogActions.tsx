@@ -22,7 +22,7 @@ export function CatalogActions({selection}: {selection: Selection}) {
         onPress={selection.start}
       />
       <IconButton
-        icon="download-outline"
+        icon="share-outline"
         color="onFill"
         label={t('priceLists.export.title')}
         onPress={() => navigate('Export')}

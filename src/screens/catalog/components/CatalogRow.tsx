@@ -30,8 +30,8 @@ function Summary({
       <Txt kind="name" numberOfLines={2}>
         {format.withPack(product)}
       </Txt>
-      <Row wrap gap={0} style={styles.prices}>
-        <Txt kind="price" color="primary">
+      <Row wrap gap={0}>
+        <Txt kind="price" color="primary" style={styles.price}>
           {format.money(product.price, product.currency)}
         </Txt>
         {quote && !!local && quote.localCurrency !== product.currency && (
@@ -96,7 +96,7 @@ export const CatalogRow = memo(
           <Column gap={0} style={styles.controls}>
             <PublishedToggle key={product.id} product={product} />
             <IconButton
-              icon="add-circle-outline"
+              icon="bag-add-outline"
               color="primary"
               label={t('priceLists.catalog.restock', {name: product.name})}
               onPress={() => onRestock(product)}
@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
     gap: 12,
     padding: 12,
   },
-  prices: {columnGap: 8},
+  price: {marginRight: 8},
   controls: {justifyContent: 'center', paddingRight: 12},
 });

@@ -55,7 +55,7 @@ export function PreviewStep({file, draft, defaults}: Props) {
           <Notice tone="success" text={t('priceLists.preview.upToDate')} />
         )}
       <PreviewNotices draft={draft} />
-      <Row wrap gap={0} style={styles.groups}>
+      <Row wrap gap={6}>
         {filled.map(each => (
           <Chip
             key={each}
@@ -106,5 +106,4 @@ export function PreviewStep({file, draft, defaults}: Props) {
 
 const styles = StyleSheet.create({
   header: {paddingVertical: 8},
-  groups: {columnGap: 8},
 });
