@@ -19,7 +19,7 @@ test('an item counts against the budget, and reaches the server though storage f
   await openTab('Lists');
   expect(await screen.findByText(/couldn’t be read/)).toBeOnTheScreen();
   await tap('Try again');
-  await tap(/Market/);
+  fireEvent.press(await screen.findByText('Market'));
 
   jest.spyOn(AsyncStorage, 'setMany').mockRejectedValue(new Error('full'));
   await type('New item', 'Aceite x3');
