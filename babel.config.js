@@ -1,4 +1,7 @@
 const {join} = require('node:path');
+const {version: runtimeVersion} = require('@babel/runtime/package.json');
+
+const PRESET = 'module:@react-native/babel-preset';
 
 // Only the named file sees the environment, and only the listed settings, so
 // that a server's secret can't end up in the app.
@@ -24,11 +27,19 @@ const ENVIRONMENT_READERS = [
 ];
 
 module.exports = api => ({
-  presets: ['module:@react-native/babel-preset'],
+  presets: [PRESET],
   plugins: [
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
-  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
+  env: {
+    production: {
+      // Unless told the version, Babel copies its newer helpers into each file.
+      presets: [[PRESET, {enableBabelRuntime: runtimeVersion}]],
+      // Debug builds keep the check that a class is called with `new`.
+      assumptions: {noClassCalls: true},
+    },
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
   overrides: api.env('test') ? [] : ENVIRONMENT_READERS,
 });
