@@ -21,6 +21,13 @@ export const plainWords = (text: string) =>
 
 export const withoutKind = (words: string) => foldText(words.replace(KIND, ''));
 
+/** The table's regions carry English words, as in "Cuzco Department". */
+export const regionLabel = (region: string) =>
+  region.replace(
+    /^(?:department|province|region|state) of | (?:department|district|province|region|state)$/i,
+    '',
+  );
+
 /** People say "Surco" for Santiago de Surco, and "San Borja" for San Francisco de Borja. */
 function shortNamesOf({place, name}: IndexedPlace) {
   const halves = place.name.split(/ [-/] /);
@@ -30,6 +37,10 @@ function shortNamesOf({place, name}: IndexedPlace) {
   const [, first, last] = /^(\S+) (?:.+ )?de (.+)$/.exec(name) ?? [];
   return last ? [last, `${first} ${last}`] : [];
 }
+
+/** Squares of 0.1°, about 11 km. */
+const squareOf = ({lat, lng}: Point, north = 0, east = 0) =>
+  `${Math.floor(lat * 10) + north} ${Math.floor(lng * 10) + east}`;
 
 export function indexPlaces(places: Place[]) {
   const all = [...groupBy(places, place => place.region)].flatMap(
@@ -49,9 +60,18 @@ export function indexPlaces(places: Place[]) {
     all,
     byName: groupBy(all, entry => entry.name),
     byShortName: groupBy(shortened, entry => entry.name),
+    bySquare: groupBy(places, place => squareOf(place)),
     regions: new Set(all.map(entry => entry.region)),
   };
 }
+
+const STEPS = [-1, 0, 1];
+
+/** The table has no populations, so many places around is what marks a city. */
+export const countAround = ({bySquare}: PlaceIndex, point: Point) =>
+  STEPS.flatMap(north =>
+    STEPS.map(east => bySquare.get(squareOf(point, north, east))?.length ?? 0),
+  ).reduce((sum, count) => sum + count);
 
 /** The place whose centre this very point is. */
 export const placeAt = ({all}: PlaceIndex, {lat, lng}: Point) =>

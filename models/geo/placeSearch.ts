@@ -2,7 +2,12 @@ import type {Place} from '../accounts/user';
 import {unique} from '../collections';
 import {keyOf} from '../search/words';
 import {partsOf, placeNamesIn} from './addressNames';
-import {plainWords, type IndexedPlace, type PlaceIndex} from './placeIndex';
+import {
+  countAround,
+  plainWords,
+  type IndexedPlace,
+  type PlaceIndex,
+} from './placeIndex';
 import {distanceKm, type Point} from './point';
 
 const MAX_RESULTS = 8;
@@ -18,6 +23,20 @@ function nearestFirst(entries: IndexedPlace[], anchors: Point[]) {
     }))
     .sort((a, b) => a.km - b.km || a.name.length - b.name.length);
 }
+
+const isCapital = ({name, region}: IndexedPlace) =>
+  keyOf(region) === keyOf(name);
+
+/** For someone whose position is unknown. */
+const likeliestFirst = (index: PlaceIndex, entries: IndexedPlace[]) =>
+  entries
+    .map(entry => ({
+      ...entry,
+      weight: isCapital(entry)
+        ? index.all.length
+        : countAround(index, entry.place),
+    }))
+    .sort((a, b) => b.weight - a.weight);
 
 /** What a name means: the one close by, else its region's capital, else any of them. */
 function meaningsOf(
@@ -35,7 +54,7 @@ function meaningsOf(
     return [nearest];
   }
   const far = namesakes.filter(mayBeFar);
-  const capitals = far.filter(({region}) => keyOf(region) === keyOf(name));
+  const capitals = far.filter(isCapital);
   return capitals.length > 0 ? capitals : far;
 }
 
@@ -80,16 +99,44 @@ function startingWith(index: PlaceIndex, typed: string, near: Point | null) {
     index.all.filter(({name, region}) => `${name} ${region}`.startsWith(typed)),
     index.all.filter(({name}) => name.includes(` ${typed}`)),
   ]
-    .flatMap(rank => nearestFirst(rank, home))
+    .flatMap<IndexedPlace>(rank =>
+      near ? nearestFirst(rank, home) : likeliestFirst(index, rank),
+    )
     .map(({place}) => place);
 }
+
+export interface PlaceOption {
+  place: Place;
+  /** The nearest other place, given when another option has the same name. */
+  neighbour?: string;
+}
+
+function neighbourOf({all}: PlaceIndex, place: Place) {
+  let nearest: {km: number; name?: string} = {km: Infinity};
+  for (const {place: other} of all) {
+    const km = distanceKm(place, other);
+    if (km < nearest.km && other.name !== place.name) {
+      nearest = {km, name: other.name};
+    }
+  }
+  return nearest.name;
+}
+
+export const optionsOf = (index: PlaceIndex, places: Place[]): PlaceOption[] =>
+  places
+    .slice(0, MAX_RESULTS)
+    .map(place =>
+      places.some(other => other !== place && other.name === place.name)
+        ? {place, neighbour: neighbourOf(index, place)}
+        : {place},
+    );
 
 /** Suggestions for a name or an address as it is typed, the nearest namesake first. */
 export function searchPlaces(
   index: PlaceIndex,
   text: string,
   near: Point | null,
-): Place[] {
+): PlaceOption[] {
   const lastPart = partsOf(text).pop();
   if (!lastPart) {
     return [];
@@ -98,7 +145,8 @@ export function searchPlaces(
     ...startingWith(index, plainWords(text), near),
     ...locateAddress(index, text, near),
   ];
-  return unique(
-    found.length > 0 ? found : startingWith(index, lastPart, near),
-  ).slice(0, MAX_RESULTS);
+  return optionsOf(
+    index,
+    unique(found.length > 0 ? found : startingWith(index, lastPart, near)),
+  );
 }

@@ -1,5 +1,11 @@
 import type {Instant} from '../time';
-import {previewOf, threadIdOf, type Pair, type Thread} from './message';
+import {
+  previewOf,
+  threadIdOf,
+  type Message,
+  type Pair,
+  type Thread,
+} from './message';
 import type {Outgoing} from './outbox';
 
 /** A thread as one of its sides sees it. */
@@ -13,8 +19,22 @@ export interface InboxRow extends Pair {
   hasUnsent: boolean;
 }
 
-export const receivedIn = (thread: Thread, uid: string) =>
+const receivedIn = (thread: Thread, uid: string) =>
   uid === thread.buyerId ? thread.fromSupplier : thread.fromBuyer;
+
+/** The summary lags behind the messages, and a reader may leave before it catches up. */
+export function countSeen(
+  thread: Thread | undefined,
+  latest: Message[],
+  uid: string,
+) {
+  // The server keeps whole milliseconds, and the app's SDK fractions too.
+  const uncounted = latest.filter(
+    ({senderId, sentAt}) =>
+      senderId !== uid && Math.floor(sentAt) > (thread?.lastSentAt ?? 0),
+  );
+  return (thread ? receivedIn(thread, uid) : 0) + uncounted.length;
+}
 
 export function inboxRowOf(
   thread: Thread,

@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import type {Place} from '../../models/accounts/user';
+import type {PlaceOption} from '../../models/geo/placeSearch';
 import {Column} from './layout';
 import {Notice} from './Notice';
 import {SettingsGroup, SettingsRow} from './Settings';
 import {Txt} from './Txt';
 
 interface Props {
-  places: Place[];
+  places: PlaceOption[];
   onPick(place: Place): void;
 }
 
@@ -18,12 +19,17 @@ export function PlaceOptions({places, onPick}: Props) {
   return (
     <Column gap={4}>
       <SettingsGroup>
-        {places.map(place => (
+        {places.map(({place, neighbour}) => (
           <SettingsRow
             key={`${place.name} ${place.lat} ${place.lng}`}
             icon="location-outline"
             label={place.name}
-            hint={place.region}
+            hint={[
+              place.region,
+              neighbour && t('map.beside', {place: neighbour}),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             onPress={() => onPick(place)}
           />
         ))}

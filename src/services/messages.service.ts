@@ -1,6 +1,7 @@
 import {
   deleteDoc,
   doc,
+  documentId,
   limit,
   or,
   orderBy,
@@ -40,8 +41,8 @@ const readMark = (backend: Backend, uid: string, pair: Pair) =>
     threadIdOf(pair),
   );
 
-const block = (backend: Backend, uid: string, otherId: string) =>
-  doc(collectionOf<{otherId: string}>(backend, `users/${uid}/blocks`), otherId);
+const blocks = (backend: Backend, uid: string) =>
+  collectionOf<{otherId: string}>(backend, `users/${uid}/blocks`);
 
 const between = ({buyerId, supplierId}: Pair) => [
   where('buyerId', '==', buyerId),
@@ -154,8 +155,9 @@ export const markRead = (
     }),
   );
 
+/** One block or none. */
 export const watchBlock = (backend: Backend, uid: string, otherId: string) =>
-  watchOne(block(backend, uid, otherId));
+  watchAll(query(blocks(backend, uid), where(documentId(), '==', otherId)));
 
 export function setBlock(
   backend: Backend,
@@ -163,6 +165,6 @@ export function setBlock(
   otherId: string,
   blocked: boolean,
 ) {
-  const reference = block(backend, uid, otherId);
+  const reference = doc(blocks(backend, uid), otherId);
   return inTime(blocked ? setDoc(reference, {otherId}) : deleteDoc(reference));
 }

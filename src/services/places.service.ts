@@ -1,5 +1,9 @@
 import type {Place} from '../../models/accounts/user';
-import {indexPlaces, type PlaceIndex} from '../../models/geo/placeIndex';
+import {
+  indexPlaces,
+  regionLabel,
+  type PlaceIndex,
+} from '../../models/geo/placeIndex';
 import {placeLoaders} from '../assets/places/loaders';
 
 let loaded: {country: string; index: PlaceIndex} | undefined;
@@ -9,7 +13,12 @@ export async function loadPlaces(country: string): Promise<PlaceIndex> {
   if (loaded?.country !== country) {
     const regions = (await placeLoaders[country]?.())?.default ?? {};
     const places = Object.entries(regions).flatMap(([region, rows]) =>
-      rows.map(([name, lat, lng]): Place => ({name, region, lat, lng})),
+      rows.map(([name, lat, lng]): Place => ({
+        name,
+        region: regionLabel(region),
+        lat,
+        lng,
+      })),
     );
     loaded = {country, index: indexPlaces(places)};
   }

@@ -116,7 +116,7 @@ test('an address that the table lacks asks for a pin, which further typing leave
 
   await phone.fill('Address', 'Av. Arequipa 1800, Huacho');
   await expect(
-    phone.text(/centre of Huacho, Lima region, 12\d km from Lima/),
+    phone.text(/centre of Huacho, Lima, 12\d km from Lima/),
   ).toBeVisible();
   await phone.tap('Set a pin on the map');
   await mapOf(phone).hover();

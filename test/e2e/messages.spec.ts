@@ -117,7 +117,7 @@ test('a long thread opens on its latest page and scrolls back to its start', asy
   }).toPass();
 });
 
-test('a report whose reply is lost keeps its text and is filed once', async ({
+test('a report and an unblock whose replies are lost are each done once', async ({
   open,
   server,
 }) => {
@@ -139,4 +139,9 @@ test('a report whose reply is lost keeps its text and is filed once', async ({
     .where('reporterId', '==', pair.buyerId)
     .get();
   expect(docs.map(each => each.get('note'))).toEqual(['Asked for a deposit']);
+
+  phone.network.set('loseReplies');
+  await phone.tap('Unblock');
+  phone.network.set('up');
+  await expect(phone.field('Write a message')).toBeVisible();
 });

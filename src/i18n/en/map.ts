@@ -50,4 +50,5 @@ export const map = {
   empty: 'No suppliers here yet',
   emptyBody: 'Look further out, or search for another place.',
   detailsLater: 'Their phone and hours will show when you’re back online.',
+  beside: 'near {{place}}',
 };

@@ -53,4 +53,5 @@ export const map: typeof english = {
   empty: 'Aún no hay proveedores aquí',
   emptyBody: 'Amplía la distancia o busca otro lugar.',
   detailsLater: 'Verás su teléfono y su horario cuando vuelva la conexión.',
+  beside: 'cerca de {{place}}',
 };

@@ -61,7 +61,7 @@ export function MapScreen() {
           value={text}
           onChange={setText}
           onSubmitEditing={() =>
-            places.currentData?.[0] && goTo(places.currentData[0])
+            places.currentData?.[0] && goTo(places.currentData[0].place)
           }
         />
       }>

@@ -12,7 +12,7 @@ export function useBlock(otherId: string, name: string) {
   const {ask, toast} = useOverlays();
   const attempt = useAttempt();
   const online = useIsOnline();
-  const isOn = !!useBlockQuery(otherId).currentData;
+  const isOn = !!useBlockQuery(otherId).currentData?.length;
   const [setBlock, {isLoading: busy}] = useSetBlockMutation();
 
   const confirm = () =>

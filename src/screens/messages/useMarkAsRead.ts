@@ -1,14 +1,16 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
-import {receivedIn} from '../../../models/messages/inbox';
+import {countSeen} from '../../../models/messages/inbox';
 import type {Pair} from '../../../models/messages/message';
 import {useAccount} from '../../context/accountContext';
 import {
   useMarkReadMutation,
+  useMessagesQuery,
   useReadMarkQuery,
   useThreadQuery,
 } from '../../features/messages/messagesApi';
+import {LIVE_PAGE} from '../../hooks/useLivePages';
 
 function watchAppState(listener: () => void) {
   const subscription = AppState.addEventListener('change', listener);
@@ -22,14 +24,19 @@ export function useMarkAsRead({buyerId, supplierId}: Pair) {
   const uid = useAccount().id;
   const isAway = useSyncExternalStore(watchAppState, isInBackground);
   const isLooking = useIsFocused() && !isAway;
-  const thread = useThreadQuery({buyerId, supplierId}).currentData?.[0];
+  const threads = useThreadQuery({buyerId, supplierId}).currentData;
+  const latest = useMessagesQuery({
+    buyerId,
+    supplierId,
+    count: LIVE_PAGE,
+  }).currentData;
   const mark = useReadMarkQuery({buyerId, supplierId}).currentData;
   const [markRead] = useMarkReadMutation();
 
-  const readCount = thread ? receivedIn(thread, uid) : 0;
+  const readCount = threads && latest && countSeen(threads[0], latest, uid);
   const isDue =
     isLooking &&
-    !!thread &&
+    readCount !== undefined &&
     mark !== undefined &&
     readCount !== (mark?.readCount ?? 0);
   useEffect(() => {

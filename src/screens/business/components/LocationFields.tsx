@@ -2,7 +2,11 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {placeAt} from '../../../../models/geo/placeIndex';
-import {locateAddress, SAME_CITY_KM} from '../../../../models/geo/placeSearch';
+import {
+  locateAddress,
+  optionsOf,
+  SAME_CITY_KM,
+} from '../../../../models/geo/placeSearch';
 import {distanceKm, pointOf, type Point} from '../../../../models/geo/point';
 import type {Business} from '../../../../models/suppliers/business';
 import {Button} from '../../../components/Button';
@@ -85,8 +89,8 @@ export function LocationFields({form}: {form: Form<TypedBusiness>}) {
           form.set({address: text, position: pin ?? centreFor(text)})
         }
       />
-      {!position && named.length > 1 && (
-        <PlaceOptions places={named} onPick={moveTo} />
+      {index && !position && named.length > 1 && (
+        <PlaceOptions places={optionsOf(index, named)} onPick={moveTo} />
       )}
       {centre && <CentreNotice centre={centre} />}
       {pin && !elsewhere && (
