@@ -1,4 +1,3 @@
-import {isDeepStrictEqual} from 'node:util';
 import {
   previewOf,
   threadIdOf,
@@ -26,7 +25,8 @@ export const latestMessages = (server: Server, pair: Pair, count: number) =>
 
 /**
  * Counts afresh, so a repeated trigger adds nothing. A thread with no messages,
- * or with a side that is gone, has no summary.
+ * or with a side that is gone, has no summary. The old summary isn't read, since
+ * the triggers of a burst would then deadlock over it.
  */
 export const syncThread = (server: Server, pair: Pair) =>
   server.db.runTransaction(async transaction => {
@@ -39,8 +39,7 @@ export const syncThread = (server: Server, pair: Pair) =>
         )
       ).data().count;
 
-    const [shown, [buyer, owner], [supplier]] = await Promise.all([
-      transaction.get(reference),
+    const [[buyer, owner], [supplier]] = await Promise.all([
       readEach(transaction, users(server), [buyerId, supplierId]),
       readEach(transaction, suppliers(server), [supplierId]),
     ]);
@@ -50,9 +49,7 @@ export const syncThread = (server: Server, pair: Pair) =>
       supplier &&
       (await transaction.get(latestMessages(server, pair, 1))).docs[0]?.data();
     if (!last) {
-      if (shown.exists) {
-        transaction.delete(reference);
-      }
+      transaction.delete(reference);
       return;
     }
 
@@ -60,7 +57,7 @@ export const syncThread = (server: Server, pair: Pair) =>
       countFrom(buyerId),
       countFrom(supplierId),
     ]);
-    const thread: Thread = {
+    transaction.set(reference, {
       id: reference.id,
       buyerId,
       supplierId,
@@ -71,10 +68,7 @@ export const syncThread = (server: Server, pair: Pair) =>
       preview: previewOf(last.body),
       lastSenderId: last.senderId,
       lastSentAt: last.sentAt,
-    };
-    if (!isDeepStrictEqual(thread, shown.data())) {
-      transaction.set(reference, thread);
-    }
+    });
   });
 
 export async function syncThreadsOf(server: Server, supplierId: string) {

@@ -66,6 +66,19 @@ describe('a thread’s summary', () => {
     ]);
   });
 
+  test('is right after a burst whose triggers overlap', async () => {
+    const runs = [];
+    for (let sentAt = 1; sentAt <= 12; sentAt++) {
+      runs.push(
+        fire(await addMessage(server, pair, buyer, `Line ${sentAt}`, {sentAt})),
+      );
+    }
+    await Promise.all(runs);
+    expect(await contentsOf(threads(server))).toMatchObject([
+      {fromBuyer: 12, preview: 'Line 12'},
+    ]);
+  });
+
   test.each([
     ['the buyer', () => `users/${buyer.id}`],
     ['the supplier’s account', () => `users/${supplier.id}`],
