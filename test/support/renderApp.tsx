@@ -19,10 +19,10 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-export const tap = async name =>
-  fireEvent.press(
-    (await screen.findAllByRole('button', {name, disabled: false})).at(-1),
-  );
+export async function tap(name) {
+  const buttons = await screen.findAllByRole('button', {name, disabled: false});
+  fireEvent.press(buttons.at(-1));
+}
 export const openTab = async name =>
   fireEvent.press(
     await screen.findByRole('tab', {name: new RegExp(`^${name}`)}),
