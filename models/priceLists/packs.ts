@@ -18,10 +18,7 @@ const LOOKALIKES = /^(3m|[345]g)$/;
 const CASE =
   /^(caja|cja|cj|bulto|bto|fardo|paca|pack|display|case|box|carton|doc|doz|dz)/;
 
-export function packOf(
-  size: Big | null | undefined,
-  unit: Unit,
-): Amount | null {
+function packOf(size: Big | null | undefined, unit: Unit): Amount | null {
   return size?.gte(PACK_RANGE.min) && size.lte(PACK_RANGE.max)
     ? {size: size.round(PACK_PLACES).toFixed(), unit}
     : null;

@@ -6,7 +6,7 @@ import {samePack} from './pack';
 import type {Product} from './product';
 import {packField, productDetailsSchema} from './schemas';
 
-export const MAX_PRODUCTS_AT_ONCE = 20_000;
+const MAX_PRODUCTS_AT_ONCE = 20_000;
 
 export const valuesSchema = productDetailsSchema.omit(['photoKeys']);
 
