@@ -31,15 +31,14 @@ test('no listener outlives its screen or its user', async () => {
   await renderApp({user: town.buyer});
 
   for (const [tab, card] of [
+    ['Lists', /^Semana/],
     ['Explore', /Arroz extra/],
     ['Requests', /Test Wholesale/],
-    ['Lists', /^Semana/],
   ]) {
     await openTab(tab);
     await screen.findAllByRole('button', {name: card});
-    const onTheTab = new Set(mockListeners);
-    const added = () =>
-      [...mockListeners].filter(listener => !onTheTab.has(listener)).length;
+    const onTheTab = mockListeners.size;
+    const added = () => mockListeners.size - onTheTab;
     await tap(card);
     await waitFor(() => expect(added()).toBeGreaterThan(0));
     await tap('Back');
