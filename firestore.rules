@@ -116,31 +116,29 @@ service cloud.firestore {
 
       // The last edit wins: a field changes only under a later stamp, which may
       // be five minutes ahead at most. Repeating a write changes nothing.
-      function isLastEdit(field, stamps, before) {
-        return stamps[field] == before.get(field, -1)
-          ? keeps(field)
-          : stamps[field] is int && stamps[field] > before.get(field, -1)
-            && stamps[field] <= request.time.toMillis() + 300000;
+      function isLastEdit(field, stamp, before, latest) {
+        return stamp > before && stamp <= latest && stamp is int || stamp == before && keeps(field);
       }
 
       // Lists and items are never removed, only marked, so that a phone that
       // was away learns of it. `syncedAt` is what the phones pull by.
-      function isSynced(data, before, fields, unstamped) {
-        return hasFields(data, fields.concat(unstamped)) && hasFields(data.updatedAt, fields)
-          && data.syncedAt == request.time
-          && data.deleted is bool && isLastEdit('deleted', data.updatedAt, before)
+      function isSynced(data, stamps, before, latest) {
+        return data.syncedAt == request.time
+          && data.deleted is bool && isLastEdit('deleted', stamps.deleted, before.get('deleted', 0), latest)
           && data.position > -1000000000 && data.position < 1000000000
-          && isLastEdit('position', data.updatedAt, before);
+          && isLastEdit('position', stamps.position, before.get('position', 0), latest);
       }
 
       match /lists/{listId} {
         function isList(list, before) {
-          return isSynced(list, before, ['name', 'budget', 'currency', 'position', 'deleted'],
-              ['updatedAt', 'syncedAt'])
-            && isText(list.name, 1, 60) && isLastEdit('name', list.updatedAt, before)
+          let stamps = list.updatedAt;
+          let latest = request.time.toMillis() + 300000;
+          return list.size() == 7 && stamps.size() == 5 && isSynced(list, stamps, before, latest)
+            && isText(list.name, 1, 60) && isLastEdit('name', stamps.name, before.get('name', 0), latest)
             && (list.budget == null || isMoney(list.budget, 0.01, 9999999999999))
-            && isLastEdit('budget', list.updatedAt, before)
-            && isCurrency(list.currency) && isLastEdit('currency', list.updatedAt, before);
+            && isLastEdit('budget', stamps.budget, before.get('budget', 0), latest)
+            && isCurrency(list.currency)
+            && isLastEdit('currency', stamps.currency, before.get('currency', 0), latest);
         }
 
         allow read: if isUser(userId);
@@ -154,9 +152,14 @@ service cloud.firestore {
           return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
         }
 
+        // From 0.01 to 9,999.
+        function isQuantity(value) {
+          return value.matches('[1-9][0-9]{0,3}([.][0-9]{1,2})?|0[.](0[1-9]|[1-9][0-9]?)') && float(value) <= 9999;
+        }
+
         function isAmount(amount) {
           return amount == null
-            || amount.size() == 2 && isDecimal(amount['size'], 3, 100000)
+            || amount.size() == 2 && amount['size'].matches('100000|[1-9][0-9]{0,4}([.][0-9]{1,3})?|0[.]0{0,2}[1-9][0-9]{0,2}')
               && amount.unit.matches('kg|g|lb|l|ml|m|piece|dozen');
         }
 
@@ -167,7 +170,7 @@ service cloud.firestore {
         }
 
         function isPurchase(purchase) {
-          return purchase.size() == 3 && isLink(purchase.link) && isDecimal(purchase.quantity, 2, 9999)
+          return purchase.size() == 3 && isLink(purchase.link) && isQuantity(purchase.quantity)
             && (purchase.estPrice == null || isMoney(purchase.estPrice, 0, 9999999999999));
         }
 
@@ -176,18 +179,20 @@ service cloud.firestore {
             || choice.size() == 2 && choice.kind == 'pinned' && isId(choice.productId);
         }
 
+        // Each field is read by name, so counting them shuts out any other. That
+        // and the short helpers keep a write within its 1,000 expressions.
         function isItem(item, before) {
           let stamps = item.updatedAt;
-          return isSynced(item, before,
-              ['label', 'purchase', 'count', 'wanted', 'bought', 'basketChoice', 'position', 'deleted'],
-              ['listId', 'updatedAt', 'syncedAt'])
-            && isText(item.label, 1, 120) && isLastEdit('label', stamps, before)
-            && isPurchase(item.purchase) && isLastEdit('purchase', stamps, before)
-            && item.count.size() == 2 && isDecimal(item.count.quantity, 2, 9999) && isAmount(item.count.pack)
-            && isLastEdit('count', stamps, before)
-            && isAmount(item.wanted) && isLastEdit('wanted', stamps, before)
-            && item.bought is bool && isLastEdit('bought', stamps, before)
-            && isBasketChoice(item.basketChoice) && isLastEdit('basketChoice', stamps, before);
+          let latest = request.time.toMillis() + 300000;
+          return item.size() == 11 && stamps.size() == 8 && isSynced(item, stamps, before, latest)
+            && isText(item.label, 1, 120) && isLastEdit('label', stamps.label, before.get('label', 0), latest)
+            && isPurchase(item.purchase) && isLastEdit('purchase', stamps.purchase, before.get('purchase', 0), latest)
+            && item.count.size() == 2 && isQuantity(item.count.quantity) && isAmount(item.count.pack)
+            && isLastEdit('count', stamps.count, before.get('count', 0), latest)
+            && isAmount(item.wanted) && isLastEdit('wanted', stamps.wanted, before.get('wanted', 0), latest)
+            && item.bought is bool && isLastEdit('bought', stamps.bought, before.get('bought', 0), latest)
+            && isBasketChoice(item.basketChoice)
+            && isLastEdit('basketChoice', stamps.basketChoice, before.get('basketChoice', 0), latest);
         }
 
         allow read: if isUser(userId);

@@ -12,7 +12,7 @@ import {Txt} from '../../components/Txt';
 import {useFormat} from '../../context/localeContext';
 import type {ScreenProps} from '../../hooks/useAppNavigation';
 import {PastedRow} from './components/PastedRow';
-import {usePastedList} from './usePastedList';
+import {MAX_KEPT_CHARACTERS, usePastedList} from './usePastedList';
 
 export function PasteListScreen({route}: ScreenProps<'PasteList'>) {
   const {t} = useTranslation();
@@ -56,6 +56,7 @@ export function PasteListScreen({route}: ScreenProps<'PasteList'>) {
               error={form.valid ? undefined : tooMuch}
               placeholder={t('lists.paste.example').replace(/; /g, '\n')}
               multiline
+              maxLength={MAX_KEPT_CHARACTERS}
               autoFocus={!form.unsaved}
               autoCorrect={false}
               style={styles.text}

@@ -1,6 +1,7 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  MAX_PASTED_CHARACTERS,
   pasteSchema,
   previewList,
   type PastedLine,
@@ -13,6 +14,9 @@ import {NOT_SAVED, useForm} from '../../hooks/useForm';
 import {useListEdits} from '../../hooks/useLists';
 import {useAppDispatch} from '../../store';
 
+/** Enough to tell that a text is too long, without storing all of it as a draft. */
+export const MAX_KEPT_CHARACTERS = MAX_PASTED_CHARACTERS + 1;
+
 const draftKeyOf = (listId: string) => `paste/${listId}`;
 
 /** Opens "Paste a list", with this text or with what was left there. */
@@ -21,7 +25,12 @@ export function useOpenPaste(listId: string) {
   const {navigate} = useAppNavigation();
   return (text?: string) => {
     if (text) {
-      dispatch(draftKept({key: draftKeyOf(listId), fields: {text}}));
+      dispatch(
+        draftKept({
+          key: draftKeyOf(listId),
+          fields: {text: text.slice(0, MAX_KEPT_CHARACTERS)},
+        }),
+      );
     }
     navigate('PasteList', {listId});
   };

@@ -40,6 +40,7 @@ export function useQuickEntry(listId: string, onAdded: () => void) {
       if (text !== label && text.replace('\n', '') === label) {
         add();
       } else if (lines.length > 1) {
+        form.set({label: ''});
         openPaste(text);
       } else {
         form.set({label: lines[0] ?? ''});

@@ -11,6 +11,7 @@ export function ListHead({view: {list, items}}: {view: ListView}) {
   const {navigate} = useAppNavigation();
   const listId = list.id;
   const review = {
+    small: true,
     label: t('lists.review.open'),
     onPress: () => navigate('ListReview', {listId}),
   };

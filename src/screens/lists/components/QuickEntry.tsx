@@ -8,6 +8,7 @@ import {Tappable} from '../../../components/Tappable';
 import {TextField} from '../../../components/TextField';
 import {Txt} from '../../../components/Txt';
 import {themedStyles} from '../../../context/lookContext';
+import {MAX_KEPT_CHARACTERS} from '../usePastedList';
 import {useQuickEntry} from '../useQuickEntry';
 
 interface Props {
@@ -64,6 +65,7 @@ export const QuickEntry = memo(function Entry({
           value={name.value}
           onChangeText={type}
           multiline
+          maxLength={MAX_KEPT_CHARACTERS}
           numberOfLines={1}
           submitBehavior="submit"
           enterKeyHint="next"

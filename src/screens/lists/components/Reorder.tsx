@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
@@ -13,6 +13,9 @@ import {useListEdits} from '../../../hooks/useLists';
 import {GUTTER} from '../../../theme/theme';
 import {titleOf} from '../listText';
 import {RowCard} from './RowCard';
+
+/** The grid draws every row it is given, so a long list gets them as it scrolls. */
+const ROWS_AT_ONCE = 40;
 
 const MovableRow = memo(function Movable({item}: {item: ListItem}) {
   const {t} = useTranslation();
@@ -46,10 +49,25 @@ const renderRow = ({item}: {item: ListItem}) => <MovableRow item={item} />;
 export function Reorder({view}: {view: ListView}) {
   const {moveItem} = useListEdits();
   const scroll = useAnimatedRef<Animated.ScrollView>();
+  const [shown, setShown] = useState(ROWS_AT_ONCE);
   return (
-    <Animated.ScrollView ref={scroll} contentContainerStyle={styles.content}>
+    <Animated.ScrollView
+      ref={scroll}
+      scrollEventThrottle={16}
+      onScroll={({
+        nativeEvent: {contentOffset, contentSize, layoutMeasurement},
+      }) => {
+        const isNearEnd =
+          contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+        if (isNearEnd && shown < view.items.length) {
+          setShown(shown + ROWS_AT_ONCE);
+        }
+      }}
+      contentContainerStyle={styles.content}>
       <Sortable.Grid
-        data={view.items}
+        data={view.items.slice(0, shown)}
+        itemEntering={null}
+        itemExiting={null}
         renderItem={renderRow}
         rowGap={8}
         customHandle
