@@ -3,7 +3,7 @@ import {resolve} from 'node:path';
 import {screen} from '@testing-library/react-native';
 import {deviceServices} from '../../native/deviceServices';
 import {loadPlaces} from '../../src/services/places.service';
-import {addUser} from '../support/market';
+import {addUser, newTown} from '../support/market';
 import {renderApp} from '../support/renderApp';
 import {liveServer} from '../support/servers';
 
@@ -23,8 +23,9 @@ const evaluated = () => HEAVY.filter(file => file in require.cache);
 
 test('the map, chat, charts and places are not evaluated at start', async () => {
   const {MapSurface} = deviceServices;
-  await renderApp({user: await addUser(liveServer()), services: {MapSurface}});
-  await screen.findByRole('tab', {name: 'Explore'});
+  const user = await addUser(liveServer(), {city: newTown().city});
+  await renderApp({user, services: {MapSurface}});
+  await screen.findByText(/^No products match/);
   expect(evaluated()).toEqual([]);
 
   await loadPlaces('PE');
