@@ -12,7 +12,7 @@ import type {ItemEdit, ListItem} from './list';
 import {packsToday, type Shortage} from './prices';
 
 /** The request that each item was last sent in. */
-export type SentItems = Partial<
+type SentItems = Partial<
   Record<string, {requestId: string; status: RequestStatus}>
 >;
 

@@ -56,7 +56,7 @@ export const copyAt = ({folders}: Ledger, {listId, id}: Address) =>
 
 export const isUnsent = (copy: Copy) => Object.keys(copy.outbox).length > 0;
 
-export const unsentIn = weakMapMemoize((folder: Folder) =>
+const unsentIn = weakMapMemoize((folder: Folder) =>
   Object.values(folder).filter(isUnsent),
 );
 
