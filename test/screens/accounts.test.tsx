@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {addSupplier, addUser} from '../support/market';
-import {renderApp, tap, type} from '../support/renderApp';
+import {openTab, renderApp, tap, type} from '../support/renderApp';
 import {liveServer} from '../support/servers';
 
 const server = liveServer();
@@ -31,7 +31,10 @@ test('sign-in starts empty, names what is wrong, and opens the buyer tabs', asyn
 
 test('switching role changes the tabs', async () => {
   const {owner} = await addSupplier(server);
-  await renderApp({user: owner, role: 'supplier'});
+  await renderApp({user: owner, role: 'buyer'});
+  await screen.findByRole('tab', {name: 'Explore'});
+  await openTab('Profile');
+  await tap(/Switch to supplier/);
   await screen.findByRole('tab', {name: 'Catalog'});
   expect(tabNames()).toEqual([
     'Dashboard',

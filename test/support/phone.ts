@@ -97,9 +97,10 @@ export async function openPhone(
     await phone.signIn(user);
     await page.getByRole('tablist').waitFor();
   }
-  if (role === 'supplier') {
+  const catalog = page.getByRole('tab', {name: t('common.tabs.Catalog')});
+  if (role === 'buyer' && (await catalog.isVisible())) {
     await phone.tab(t('common.tabs.Profile'));
-    await phone.tap(new RegExp(t('accounts.profile.toSupplier')));
+    await phone.tap(new RegExp(t('accounts.profile.toBuyer')));
   }
   return phone;
 }

@@ -62,9 +62,9 @@ export async function renderApp({user, role = 'buyer', services} = {}) {
     ...services,
   };
   render(<App services={handedIn} />);
-  if (role === 'supplier') {
+  if (role === 'buyer' && user?.roles.includes('supplier')) {
     await openTab('Profile');
-    await tap(/Switch to supplier/);
+    await tap(/Switch to buyer/);
   }
   return handedIn;
 }

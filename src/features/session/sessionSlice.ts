@@ -9,7 +9,7 @@ interface Session {
   /** Stored, since the app may be stopped before the server answers. */
   deletion: 'asked' | 'done' | null;
   /** Which tabs to show. It grants nothing: the server keeps the roles. */
-  role: Role;
+  role: Role | null;
 }
 
 export interface WithSession {
@@ -21,7 +21,7 @@ const initialState: Session = {
   user: null,
   unregistered: false,
   deletion: null,
-  role: 'buyer',
+  role: null,
 };
 
 export const sessionSlice = createSlice({
@@ -44,7 +44,9 @@ export const sessionSlice = createSlice({
     },
   },
   selectors: {
-    selectRole: ({user, role}) => (user?.roles.includes(role) ? role : 'buyer'),
+    /** Someone with a business starts in it, until they switch. */
+    selectRole: ({user, role}): Role =>
+      user?.roles.includes('supplier') ? (role ?? 'supplier') : 'buyer',
   },
 });
 

@@ -46,7 +46,7 @@ export const accounts = {
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutBody:
-      'List changes that haven’t been sent stay on this phone until you sign in again.',
+      'Unsent list changes stay on this phone until you sign in again. Unsent messages and unsaved forms don’t.',
   },
   language: 'Language',
   languages: {

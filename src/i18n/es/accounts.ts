@@ -49,7 +49,7 @@ export const accounts: typeof english = {
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión?',
     signOutBody:
-      'Los cambios de listas sin enviar se quedan en este teléfono hasta que vuelvas a entrar.',
+      'Los cambios de listas sin enviar se quedan en este teléfono hasta que vuelvas a entrar. Los mensajes sin enviar y los formularios sin guardar, no.',
   },
   language: 'Idioma',
   languages: {

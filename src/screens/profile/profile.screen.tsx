@@ -43,7 +43,7 @@ export function ProfileScreen() {
           <Row gap={12}>
             <IconTile name="person" size={56} />
             <Column gap={2} grow>
-              <Txt kind="title">{user.displayName}</Txt>
+              <Txt kind="heading">{user.displayName}</Txt>
               <Txt kind="caption" color="muted">
                 {user.email}
               </Txt>

@@ -32,7 +32,7 @@ export function BusinessForm({initial, isNew, hasOwnRate, onSave}: Props) {
   const form = useForm({
     schema: businessSchema,
     initial,
-    draftKey: 'business',
+    draftKey: isNew ? 'business/new' : 'business',
     save: onSave,
   });
   useLeaveGuard(form);

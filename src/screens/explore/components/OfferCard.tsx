@@ -51,10 +51,10 @@ export const OfferCard = memo(({offer, now, origin, onOpen}: Props) => {
           </Row>
         )}
       </Column>
-      <Row wrap gap={4} style={styles.badges}>
+      <Column style={styles.badges}>
         {origin && offer.diamond && <PlanBadge plan="diamond" />}
         {quote.discountPct > 0 && <DiscountBadge percent={quote.discountPct} />}
-      </Row>
+      </Column>
     </Card>
   );
 });
@@ -65,5 +65,11 @@ const styles = StyleSheet.create({
   seller: {marginTop: 'auto', paddingTop: 4, alignItems: 'flex-end'},
   sellerName: {fontWeight: '500'},
   distance: {flexShrink: 0},
-  badges: {position: 'absolute', top: 8, left: 8, right: 8},
+  badges: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: 1,
+    justifyContent: 'space-between',
+    padding: 8,
+  },
 });
