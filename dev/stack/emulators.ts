@@ -19,7 +19,7 @@ import {addressOf, type StackSettings} from './settings';
 const MAX_WORKERS = '6';
 
 /** The CLI reads rules only from beside its config, so all is gathered there. */
-export function gatherFiles(stack: StackSettings) {
+function gatherFiles(stack: StackSettings) {
   const functions = join(stack.folder, 'functions');
   mkdirSync(functions, {recursive: true});
   writeFileSync(

@@ -13,7 +13,7 @@ import type {Instant} from '../time';
 
 export type Role = 'buyer' | 'supplier';
 
-export const MAX_DISPLAY_NAME = 60;
+const MAX_DISPLAY_NAME = 60;
 const MAX_PLACE_NAME = 120;
 
 export const profileSchema = object({

@@ -112,6 +112,15 @@ export function useForm<Typed extends object, Valid, Intent = void>({
     }));
   }
 
+    async function submit(intent: Intent) {
+      if (!running.current) {
+        running.current = {intent};
+        setRefusal(null);
+        await formik.submitForm().finally(() => (running.current = null));
+      }
+    }
+
+  const failure = refusal && format.reason(refusal);
   return {
     values,
     set,
@@ -120,9 +129,12 @@ export function useForm<Typed extends object, Valid, Intent = void>({
     saving: formik.isSubmitting,
     unsaved: Object.keys(changedFields(saved, values)).length > 0,
     refusal,
-    failure: refusal && format.reason(refusal),
+    failure,
     /** For a long form, whose wrong field may be out of view. */
     blocked,
+    /** The props of its `SendButton`. */
+    sending: {busy: formik.isSubmitting, failure, onPress: submit},
+    submit,
     dropDraft,
 
     reset(typed: Typed) {
@@ -130,13 +142,6 @@ export function useForm<Typed extends object, Valid, Intent = void>({
       formik.resetForm({values: typed});
     },
 
-    async submit(intent: Intent) {
-      if (!running.current) {
-        running.current = {intent};
-        setRefusal(null);
-        await formik.submitForm().finally(() => (running.current = null));
-      }
-    },
 
     /** The props of one input. */
     field<Name extends keyof Typed & string>(name: Name) {

@@ -7,8 +7,8 @@ export const server = isolatedServer();
 
 /** `owner` runs a business, `other` is its buyer, and `stranger` runs another. */
 export const owner = aUser({id: 'owner', roles: ['buyer', 'supplier']});
-export const other = aUser({id: 'other'});
-export const stranger = aUser({id: 'stranger', roles: ['buyer', 'supplier']});
+const other = aUser({id: 'other'});
+const stranger = aUser({id: 'stranger', roles: ['buyer', 'supplier']});
 export const business = aSupplier({id: owner.id});
 export const product = aProduct(business, {status: 'draft'});
 export const request = aRequest(other, business);

@@ -17,7 +17,7 @@ export async function faultyNetwork(stack) {
     addressOf(stack, name),
   );
   const open = new Set();
-  const network = {mode: 'up', delayMs: 0};
+  const network = {mode: 'up', delayMs: 0, documents: 0};
 
   const proxy = createServer(async (request, response) => {
     const {host} = new URL(request.url);
@@ -54,7 +54,8 @@ export async function faultyNetwork(stack) {
         response.writeHead(reply.statusCode, reply.headers);
         const passes = () => mode() === 'up' || request.method === 'OPTIONS';
         reply.on('data', chunk => passes() && response.write(chunk));
-        reply.on('end', () => passes() && response.end());
+reply.on('data', chunk => (network.documents += String(chunk).split('"documentChange"').length - 1));
+reply.on('end', () => passes() && response.end());
       },
     );
     upstream.on('error', () => response.destroy());

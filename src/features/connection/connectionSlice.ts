@@ -8,9 +8,6 @@ const initialState = {
   storageFull: false,
 };
 
-export interface WithConnection {
-  connection: typeof initialState;
-}
 
 /** Whether the app can reach the two places it saves to: server and storage. */
 export const connectionSlice = createSlice({

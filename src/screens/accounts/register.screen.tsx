@@ -39,9 +39,7 @@ export function RegisterScreen() {
       <ProfileFields form={form} />
       <SendButton
         label={t('accounts.register.finish')}
-        busy={form.saving}
-        failure={form.failure}
-        onPress={form.submit}
+        {...form.sending}
       />
       <OtherAccountButton />
     </Welcome>

@@ -43,9 +43,7 @@ function RateForm({supplier, rates}: {supplier: Supplier; rates: MarketRates}) {
       footer={
         <SendButton
           label={t('common.save')}
-          busy={form.saving}
-          failure={form.failure}
-          onPress={form.submit}
+          {...form.sending}
         />
       }>
       <Scroll>

@@ -33,9 +33,7 @@ export function DeleteAccountScreen() {
         <SendButton
           tone="danger"
           label={t('privacy.deletion.confirm')}
-          busy={form.saving}
-          failure={form.failure}
-          onPress={form.submit}
+          {...form.sending}
         />
       }>
       <Scroll>

@@ -44,9 +44,7 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
       footer={
         <SendButton
           label={t('common.save')}
-          busy={form.saving}
-          failure={form.failure}
-          onPress={form.submit}
+          {...form.sending}
         />
       }>
       <Scroll>

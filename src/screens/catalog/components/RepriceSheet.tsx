@@ -45,9 +45,7 @@ export function RepriceSheet({products, onClose, onDone}: Props) {
               : idleLabel
           }
           disabled={plan !== null && repriced.length + doneBefore === 0}
-          busy={form.saving}
-          failure={form.failure}
-          onPress={form.submit}
+          {...form.sending}
         />
       }>
       <Row wrap>

@@ -59,9 +59,7 @@ export function RestockSheet({
       footer={
         <SendButton
           label={t('products.restock.confirm')}
-          busy={form.saving}
-          failure={form.failure}
-          onPress={form.submit}
+          {...form.sending}
         />
       }>
       <Column gap={6}>

@@ -54,9 +54,7 @@ export function ReportSheet({pair, name, isBlocked, onClose}: Props) {
         <SendButton
           tone="danger"
           label={t('messages.report.send')}
-          busy={form.saving}
-          failure={form.failure}
-          onPress={form.submit}
+          {...form.sending}
         />
       }>
       <Section title={t('messages.report.cause')}>

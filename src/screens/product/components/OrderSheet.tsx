@@ -46,9 +46,7 @@ export function OrderSheet({onClose, ...live}: Props) {
       footer={
         <SendButton
           label={t('requests.send')}
-          busy={form.saving}
-          failure={form.failure}
-          onPress={form.submit}
+          {...form.sending}
         />
       }>
       <Txt color="muted">{`${offer.name} · ${offer.supplierName}`}</Txt>

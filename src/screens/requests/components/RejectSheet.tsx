@@ -31,9 +31,7 @@ export function RejectSheet({requestId, onReject, onClose}: Props) {
         <SendButton
           tone="danger"
           label={t('requests.rejectTitle')}
-          busy={form.saving}
-          failure={form.failure}
-          onPress={form.submit}
+          {...form.sending}
         />
       }>
       <TextField
