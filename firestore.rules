@@ -258,6 +258,7 @@ service cloud.firestore {
           && isMoney(product.price, 0.01, 9999999)
           && isCurrency(product.currency)
           && product.stock is int && product.stock >= 0 && product.stock <= 9999999
+          && isText(product.get('restockId', ''), 0, 36)
           && areOwnPhotos(product.photoKeys);
       }
 
@@ -266,7 +267,7 @@ service cloud.firestore {
       allow read: if isUser(resource.data.supplierId);
       allow update: if writesAs(resource.data.supplierId)
         && changesOnly(['name', 'description', 'code', 'category', 'pack', 'price', 'currency',
-          'stock', 'photoKeys', 'status', 'updatedAt'])
+          'stock', 'restockId', 'photoKeys', 'status', 'updatedAt'])
         && (keeps('status') || request.resource.data.status == 'draft')
         && request.resource.data.updatedAt == request.time
         && isProduct(request.resource.data);
@@ -328,8 +329,9 @@ service cloud.firestore {
       allow read: if signedIn();
     }
 
+    // A product that is off sale keeps its prices to itself.
     match /priceHistories/{productId} {
-      allow read: if signedIn();
+      allow get: if signedIn() && exists(/databases/$(database)/documents/listings/$(productId));
     }
 
     match /rates/{rateId} {

@@ -13,6 +13,7 @@ import {
   ENGLISH_QUALITIES,
   GOODS,
   LINKS,
+  OFTEN_BORROWED,
   ORDINARY_SOURCES,
   PLAIN_KINDS,
 } from './vocabulary';
@@ -78,17 +79,17 @@ export function soughtKeys(label: string) {
 
 const isAbsent = ({link}: Word) => link !== null && ABSENCES.has(link);
 
-function makesItAnotherThing(word: Word, noun: string) {
-  const {key, link, opensPhrase} = word;
-  if (ALTERATIONS.has(key)) {
-    return true;
-  }
-  const isOrdinary =
-    isAbsent(word) ||
-    PLAIN_KINDS.has(key) ||
-    ORDINARY_SOURCES.get(noun)?.has(key);
-  return !isOrdinary && (GOODS.has(key) || (link !== null && opensPhrase));
-}
+const isOrdinary = (word: Word, noun: string) =>
+  isAbsent(word) ||
+  PLAIN_KINDS.has(word.key) ||
+  ENGLISH_QUALITIES.has(word.key) ||
+  !!ORDINARY_SOURCES.get(noun)?.has(word.key);
+
+const makesItAnotherThing = ({key, link, opensPhrase}: Word) =>
+  ALTERATIONS.has(key) || GOODS.has(key) || (link !== null && opensPhrase);
+
+const isSame = (a: Word, b: Word) =>
+  a.key === b.key && isAbsent(a) === isAbsent(b);
 
 /**
  * Whether a product is the thing that a list item means, rather than one that
@@ -98,16 +99,34 @@ export function isTheThing(label: string, productName: string) {
   const sought = readName(label);
   const named = readName(productName);
   const noun = nounOf(sought);
-  const isSame = (a: Word, b: Word) =>
-    a.key === b.key && isAbsent(a) === isAbsent(b);
-  return (
-    noun !== undefined &&
-    noun === nounOf(named) &&
-    sought.every(word => named.some(each => isSame(word, each))) &&
-    named.every(
-      word =>
-        sought.some(each => isSame(word, each)) ||
-        !makesItAnotherThing(word, noun),
-    )
+  if (
+    noun === undefined ||
+    noun !== nounOf(named) ||
+    !sought.every(word => named.some(each => isSame(word, each)))
+  ) {
+    return false;
+  }
+
+  const added = named.filter(word => !sought.some(each => isSame(word, each)));
+  const unexplained = added.filter(
+    word => ALTERATIONS.has(word.key) || !isOrdinary(word, noun),
+  );
+  // In English the word before a noun makes a compound of it: "Baby oil".
+  const before = named[named.findIndex(({key}) => key === noun) - 1];
+  const isVouchedFor =
+    !OFTEN_BORROWED.has(noun) ||
+    sought.length > 1 ||
+    unexplained.length < added.length;
+  return unexplained.every(
+    word => isVouchedFor && word !== before && !makesItAnotherThing(word),
   );
 }
+
+/** "16" in "Vasos 16 oz": a number that tells one product from another, not how much. */
+export const hasSameNumbers = (label: string, productName: string) =>
+  wordsOf(label).every(
+    (word, index, words) =>
+      !isNumber(word) ||
+      amountKeyOf(word, words[index + 1]) !== null ||
+      wordsOf(productName).includes(word),
+  );

@@ -5,7 +5,7 @@ import {sumItems} from '../lists/totals';
 import {subtractMoney, sumMoney, type Decimal} from '../money/decimal';
 import type {Instant} from '../time';
 import type {BasketMarket} from './market';
-import {cheapestFirst, purchaseOf, suits, type Purchase} from './need';
+import {cheapestFirst, purchaseOf, sureMatches, type Purchase} from './need';
 import {cheapestStop, solveStops} from './solve';
 
 const MAX_STOPS = 3;
@@ -99,17 +99,18 @@ function* linesBySupplier(
   // Two items can come to one product, whose stock must then hold both.
   const taken = new Map<string, number>();
   for (const item of items) {
-    const purchases = (market.offersByItem[item.id] ?? [])
-      .filter(offer => suits(item, offer))
-      .flatMap(
-        offer =>
-          purchaseOf(
-            item,
-            offer,
-            now,
-            offer.stock - (taken.get(offer.id) ?? 0),
-          ) ?? [],
-      );
+    const purchases = sureMatches(
+      item,
+      market.offersByItem[item.id] ?? [],
+    ).flatMap(
+      offer =>
+        purchaseOf(
+          item,
+          offer,
+          now,
+          offer.stock - (taken.get(offer.id) ?? 0),
+        ) ?? [],
+    );
     for (const [supplierId, [best]] of groupBy(
       cheapestFirst(purchases),
       ({offer}) => offer.supplierId,

@@ -27,7 +27,8 @@ const SPANISH_AND_SHARED_GOODS = `
 /** Words that may follow the noun in an English name: "Rice, long grain". */
 export const ENGLISH_QUALITIES = keysOf(`
   basmati black brown extra fresh frozen grade grain green jasmine large long medium organic plain premium red ripe
-  skim small unsalted virgin white whole yellow`);
+  skim small unsalted virgin white whole yellow
+  canola cooking granulated mineral purpose range sea still sunflower table vegetable`);
 
 /** A name with a second one of these is another product: "Leche de coco". */
 export const GOODS = keysOf(`${ENGLISH_GOODS} ${SPANISH_AND_SHARED_GOODS}`);
@@ -50,7 +51,9 @@ export const ALTERATIONS = keysOf(`
   encurtido encurtida esencia frito frita impalpable instantaneo instantanea media medio micelar mitad oxigenada
   polvo precocido rallado rallada relleno rellena sabor saborizado saborizada seco seca tonica
   condensed dried flavored flavoured fried instant pickled powder powdered smoked sparkling tonic
-  descafeinado decaf diet light zero`);
+  descafeinado decaf diet light zero
+  ala alita corazon espinazo higado menudencia molleja pata pechuga pierna
+  asada bebe chocolatada codorniz corporal esencial motor sorpresa`);
 
 /** What follows one of these describes the noun before it. */
 export const LINKS = new Set(
@@ -59,9 +62,18 @@ export const LINKS = new Set(
 
 export const ABSENCES = new Set(['sin', 'without']);
 
-/** What may follow any good's "de" and leave it the plain thing. */
-export const PLAIN_KINDS = keysOf(
-  'campo corral granel granja grano mesa primera',
+/** They describe a good, and leave it the plain thing. */
+export const PLAIN_KINDS = keysOf(`
+  amarilla blanca blanco campo corral descremada entera entero evaporada extra fina frances fresca fresco grande
+  granel granja grano gruesa lavada limpia marina mesa mineral morada negra pardo primera purificada roja rosada
+  rosado uht vegetal yodada`);
+
+/**
+ * Nouns that also begin the names of quite other products: "Sal Andrews".
+ * Beside one, an unknown word passes as a brand only if a plain kind is named.
+ */
+export const OFTEN_BORROWED = keysOf(
+  'aceite agua carne cebolla cerdo huevo leche pan papa pavo pescado pollo sal',
 );
 
 /** What a good is ordinarily made from or packed in: "Harina de trigo". */

@@ -58,7 +58,7 @@ export function listingOf(
   }
   return {
     ...shownOf(product),
-    ...searchKeysOf(product.name),
+    ...searchKeysOf(product.name, product.pack),
     supplierName: supplier.name,
     lat: supplier.lat,
     lng: supplier.lng,

@@ -62,7 +62,9 @@ export function quoteThrough(
   now: Instant,
 ): Quote {
   const discountPct = discountAt(promotion, now);
-  const original = discounted(price, discountPct);
+  // A price that is cut while a promotion runs must not make the product free.
+  const reduced = discounted(price, discountPct);
+  const original = Number(reduced) > 0 ? reduced : '0.01';
   return {
     currency,
     original,

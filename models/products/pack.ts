@@ -86,7 +86,7 @@ export const samePack = (a: Amount | null, b: Amount | null) =>
 export const measureOf = (unit: Unit) => UNIT_TABLE[unit].measure;
 
 /** The amount in kilograms, litres, metres or pieces. */
-const measured = ({size, unit}: Amount) =>
+export const measured = ({size, unit}: Amount) =>
   Big(size).times(UNIT_TABLE[unit].worth);
 
 /** Unrounded, since offers are ranked before their prices are rounded. */

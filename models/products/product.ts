@@ -29,6 +29,8 @@ export interface Product {
   currency: string;
   /** In packs. */
   stock: number;
+  /** The last restock, so that a retry of it is known. */
+  restockId?: string;
   photoKeys: string[];
   status: 'draft' | 'published';
   /** The server's copy of the product's scheduled or running promotion. */

@@ -11,6 +11,7 @@ export type RequestRefusal =
   | `already.${RequestStatus}`
   | 'stockTooLow'
   | 'productDeleted'
+  | 'packChanged'
   | 'notOnSale'
   | 'itemsAlreadySent'
   | 'outOfStock'

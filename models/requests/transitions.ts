@@ -1,4 +1,5 @@
 import type {Role} from '../accounts/user';
+import {samePack} from '../products/pack';
 import type {Product} from '../products/product';
 import {isReason, Refusal, type Reason} from '../refusal';
 import type {OrderLine, RequestStatus} from './request';
@@ -44,6 +45,9 @@ export function stockAfterAccepting(
 ) {
   if (!product) {
     throw new Refusal('requests.refusals.productDeleted', {name: line.name});
+  }
+  if (!samePack(line.pack, product.pack) && line.pack !== null) {
+    throw new Refusal('requests.refusals.packChanged', {name: product.name});
   }
   if (product.stock < line.quantity) {
     throw new Refusal('requests.refusals.stockTooLow', {

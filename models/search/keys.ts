@@ -1,6 +1,13 @@
 import {unique} from '../collections';
-import {beginsUnit} from '../products/pack';
-import {amountKeyOf, isNumber, isStopWord, keyOf, wordsOf} from './words';
+import {beginsUnit, unitNamed, type Amount} from '../products/pack';
+import {
+  amountKeyOf,
+  isNumber,
+  isStopWord,
+  keyOf,
+  keyOfAmount,
+  wordsOf,
+} from './words';
 
 /** Longer words match by their first letters. */
 const LONGEST_WORD = 20;
@@ -18,7 +25,7 @@ export interface SearchKeys {
 const prefixesOf = (word: string) =>
   Array.from(word, (_, end) => word.slice(0, end + 1));
 
-export function searchKeysOf(name: string): SearchKeys {
+export function searchKeysOf(name: string, pack?: Amount | null): SearchKeys {
   const words = wordsOf(name).map(word => word.slice(0, LONGEST_WORD));
   const amounts = words.flatMap(
     (word, index) => amountKeyOf(word, words[index + 1]) ?? [],
@@ -26,13 +33,19 @@ export function searchKeysOf(name: string): SearchKeys {
   const whole = new Set([
     ...words.filter(word => !isStopWord(word)).map(keyOf),
     ...amounts,
+    ...(pack ? [keyOfAmount(pack), keyOf(pack.size)] : []),
   ]);
+  // For "cocacola".
+  const runTogether = words
+    .slice(1)
+    .map((word, index) => `${words[index]}${word}`)
+    .filter(pair => !/\d/.test(pair));
   // Each prefix is folded by itself: "ac" sounds like "ak", but "ace" like "ase".
   const prefixes = [
     ...words.flatMap(prefixesOf).map(keyOf),
     ...amounts.flatMap(prefixesOf),
   ];
-  const keys = unique([...whole, ...prefixes]);
+  const keys = unique([...whole, ...prefixes, ...runTogether.map(keyOf)]);
   return {
     starts: Object.fromEntries(keys.map(key => [key, true])),
     whole: Object.fromEntries(keys.map(key => [key, whole.has(key)])),
@@ -47,6 +60,8 @@ export function queryKeysOf(text: string) {
     const isLast = index === words.length - 1;
     const isUnit =
       amountKeyOf(previous, word) !== null ||
+      (unitNamed(word) !== null &&
+        ['de', 'of'].includes(words[index + 1] ?? '')) ||
       (isLast && isNumber(previous) && beginsUnit(word));
     return isUnit || isStopWord(word)
       ? []

@@ -23,15 +23,23 @@ const SOUND_ALIKES: [RegExp, string][] = [
   [/v/g, 'b'],
   [/ll/g, 'y'],
   [/y$/, 'i'],
-  // "rr" stays, or "arroz" would be "aros".
-  [/([^r])\1+/g, '$1'],
+  [/urt/, 'ur'],
 ];
+
+// "rr" stays, or "arroz" would be "aros".
+const DOUBLED_LETTER = /([^r])\1+/g;
+
+// As in "P.A.N.".
+const DOT_OF_INITIAL = /\b([a-z])\.(?=[a-z]\b)/g;
 
 export const isStopWord = (word: string) => STOP_WORDS.has(word);
 export const isNumber = (word: string) => /^\d/.test(word);
 
 export const wordsOf = (text: string): string[] =>
-  foldText(text).replace(/['’´]/g, '').match(TOKEN) ?? [];
+  foldText(text)
+    .replace(/['’´]/g, '')
+    .replace(DOT_OF_INITIAL, '$1')
+    .match(TOKEN) ?? [];
 
 /** The same for a word however it is spelled, in the singular or the plural. */
 export function keyOf(word: string) {
@@ -43,22 +51,24 @@ export function keyOf(word: string) {
       (text, [spelling, same]) => text.replace(spelling, same),
       word,
     ) || word;
-  return (
+  const stem =
     sound.slice(0, SHORTEST_STEM) +
-    sound.slice(SHORTEST_STEM).replace(/[es]+$/, '')
-  );
+    sound.slice(SHORTEST_STEM).replace(/[es]+$/, '');
+  return stem.replace(DOUBLED_LETTER, '$1');
 }
+
+/** Pieces are a bare number, as in "Huevos x 30". */
+export const keyOfAmount = ({size, unit}: Amount) =>
+  keyOf(size) + (unit === 'piece' ? '' : unit);
 
 /** One key for "5 kg", "5kg" and "5 kilos"; null if the words are no amount. */
 export function amountKeyOf(word: string, next = '') {
   const unit = isNumber(word) && unitNamed(next);
-  return unit ? keyOf(word) + unit : null;
+  return unit ? keyOfAmount({size: word, unit}) : null;
 }
 
-/** A bare number counts pieces: "Huevos x 30". */
-export const namesAmount = (name: string, {size, unit}: Amount) =>
+export const namesAmount = (name: string, amount: Amount) =>
   wordsOf(name).some(
     (word, index, words) =>
-      (amountKeyOf(word, words[index + 1]) ?? `${word}piece`) ===
-      keyOf(size) + unit,
+      (amountKeyOf(word, words[index + 1]) ?? word) === keyOfAmount(amount),
   );

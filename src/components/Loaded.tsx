@@ -55,7 +55,7 @@ export function Loaded<Data>({
           </View>
         )}
         {children(from.data)}
-        {online && from.isStored && from.loading && (
+        {online && from.loading && (
           <Row style={styles.updating}>
             <ActivityIndicator
               aria-label={t('common.loading')}

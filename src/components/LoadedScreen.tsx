@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {Fragment, useState, type ReactNode} from 'react';
 import {selectIsOnline} from '../features/connection/connectionSlice';
 import {useAppSelector} from '../store';
 import {Loaded, type Loadable} from './Loaded';
@@ -21,8 +21,13 @@ export function LoadedScreen<Data>({title, from, children}: Props<Data>) {
   if (!opened && from.data !== undefined && !(from.isStored && online)) {
     setOpened(true);
   }
+  // A form that opened on the copy starts again when the server answers.
+  const [confirmed, setConfirmed] = useState(false);
+  if (!confirmed && from.data !== undefined && !from.isStored) {
+    setConfirmed(true);
+  }
   return opened && from.data !== undefined ? (
-    children(from.data)
+    <Fragment key={String(confirmed)}>{children(from.data)}</Fragment>
   ) : (
     <Screen title={title}>
       <Loaded from={{...from, data: undefined}}>{() => null}</Loaded>

@@ -5,6 +5,8 @@ import {ValidationError, type ValidateOptions} from 'yup';
 import {changedFields} from '../../models/collections';
 import {reasonOfInvalid, type FormContext} from '../../models/fields';
 import type {Reason} from '../../models/refusal';
+import {useOverlays} from '../components/overlays/overlayContext';
+import {draftOf, withDraft} from '../features/drafts/formDraft';
 import {useFormat} from '../context/localeContext';
 import {draftKept} from '../features/drafts/draftsSlice';
 import {reasonOf} from '../services/failure.service';
@@ -32,12 +34,22 @@ export function useForm<Typed extends object, Valid, Intent = void>({
   const format = useFormat();
   const store = useAppStore();
   const [saved, setSaved] = useState(initial);
-  const [restored] = useState(() => ({
-    ...initial,
-    ...(draftKey && store.getState().drafts.byForm[draftKey]),
-  }));
+  const [restored] = useState(() =>
+    draftKey
+      ? withDraft(initial, store.getState().drafts.byForm[draftKey])
+      : initial,
+  );
   const [refusal, setRefusal] = useState<Reason | null>(null);
   const running = useRef<{intent: Intent} | null>(null);
+
+  const {toast} = useOverlays();
+  const isGone = useRef(false);
+  useEffect(() => {
+    isGone.current = false;
+    return () => {
+      isGone.current = true;
+    };
+  }, []);
 
   const read = (typed: Typed) =>
     schema.validateSync(typed, {
@@ -83,7 +95,15 @@ export function useForm<Typed extends object, Valid, Intent = void>({
           dropDraft();
         }
       } catch (thrown) {
-        setRefusal(reasonOf(thrown));
+        const reason = reasonOf(thrown);
+        setRefusal(reason);
+        // The user left during a slow save, and must still learn that it failed.
+        if (isGone.current && reason.code !== 'common.refusals.signedOut') {
+          toast({
+            text: `${t('common.notSaved')} ${format.reason(reason)}`,
+            tone: 'danger',
+          });
+        }
       }
     },
   });
@@ -92,7 +112,7 @@ export function useForm<Typed extends object, Valid, Intent = void>({
   useEffect(() => {
     if (draftKey) {
       store.dispatch(
-        draftKept({key: draftKey, fields: changedFields(saved, values)}),
+        draftKept({key: draftKey, fields: draftOf(saved, values)}),
       );
     }
   }, [store, draftKey, saved, values]);
@@ -112,13 +132,13 @@ export function useForm<Typed extends object, Valid, Intent = void>({
     }));
   }
 
-    async function submit(intent: Intent) {
-      if (!running.current) {
-        running.current = {intent};
-        setRefusal(null);
-        await formik.submitForm().finally(() => (running.current = null));
-      }
+  async function submit(intent: Intent) {
+    if (!running.current) {
+      running.current = {intent};
+      setRefusal(null);
+      await formik.submitForm().finally(() => (running.current = null));
     }
+  }
 
   const failure = refusal && format.reason(refusal);
   return {
@@ -141,7 +161,6 @@ export function useForm<Typed extends object, Valid, Intent = void>({
       setSaved(typed);
       formik.resetForm({values: typed});
     },
-
 
     /** The props of one input. */
     field<Name extends keyof Typed & string>(name: Name) {

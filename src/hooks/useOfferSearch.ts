@@ -1,11 +1,12 @@
-import {useMemo} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
 import {indexById} from '../../models/collections';
 import type {Offer} from '../../models/listings/offer';
 import {
   sortCheapestFirst,
   type OfferSearch,
 } from '../../models/listings/search';
-import {SECOND} from '../../models/time';
+import {MINUTE, SECOND} from '../../models/time';
 import {useServices} from '../context/servicesContext';
 import {FRESH_SECONDS} from '../features/api';
 import {useSearchInfiniteQuery} from '../features/offers/offersApi';
@@ -20,7 +21,14 @@ export function useOfferSearch(search: OfferSearch) {
   const {backend} = useServices();
   const store = useAppStore();
   const now = useNow();
-  const query = useSearchInfiniteQuery(search);
+  // A search left in front is read again, at the cost of one page a minute.
+  const [pageCount, setPageCount] = useState(1);
+  const query = useSearchInfiniteQuery(search, {
+    pollingInterval: useIsFocused() ? pageCount * MINUTE : 0,
+  });
+  if (query.currentData && query.currentData.pages.length !== pageCount) {
+    setPageCount(query.currentData.pages.length);
+  }
   const key = `search/${JSON.stringify(search)}`;
   const pages = useLoadable(
     {...query, currentData: query.currentData?.pages},
@@ -61,6 +69,7 @@ export function useOfferSearch(search: OfferSearch) {
     ...pages,
     key,
     data: offers,
+    loading: query.isFetching && !query.isFetchingNextPage,
     now,
     refresh,
     /** "Cheapest first" left some matches out. */

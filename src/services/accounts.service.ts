@@ -7,13 +7,13 @@ import {
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
-import {doc, updateDoc} from 'firebase/firestore';
+import {doc} from 'firebase/firestore';
 import type {Credentials} from '../../models/accounts/credentials';
 import type {Profile} from '../../models/accounts/user';
 import {Refusal} from '../../models/refusal';
 import type {Language} from '../../models/regions/regions';
 import type {Backend} from './backend.service';
-import {users, watchOne} from './documents.service';
+import {updateNow, users, watchOne} from './documents.service';
 import {inTime, reasonOf} from './failure.service';
 
 export const watchSignIn = (
@@ -76,4 +76,4 @@ export const updateProfile = (
   backend: Backend,
   uid: string,
   changes: Partial<Profile>,
-) => inTime(updateDoc(doc(users(backend), uid), changes));
+) => updateNow(backend, doc(users(backend), uid), changes);

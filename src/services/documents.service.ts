@@ -6,6 +6,7 @@ import {
   onSnapshot,
   runTransaction,
   type Transaction,
+  type UpdateData,
   type CollectionReference,
   type DocumentData,
   type DocumentReference,
@@ -135,3 +136,13 @@ export function transact(
     TRANSACTION_TIMEOUT_MS,
   ).finally(() => (abandoned = true));
 }
+
+/** Unlike `updateDoc`, it doesn't wait in a queue to land after the user gave up on it. */
+export const updateNow = <Model, Fields extends DocumentData>(
+  backend: Backend,
+  reference: DocumentReference<Model, Fields>,
+  changes: UpdateData<Fields>,
+) =>
+  transact(backend, async transaction => {
+    transaction.update(reference, changes);
+  });

@@ -121,3 +121,29 @@ export const actOnProducts = (
 
 export const changeProducts = (backend: Backend, changes: ProductChange[]) =>
   callAction(backend, 'changeProducts', {changes}, patienceFor(changes.length));
+
+export interface Restock {
+  productId: string;
+  added: number;
+  /** The same on a retry, so that it adds once. */
+  restockId: string;
+}
+
+export const restock = (
+  backend: Backend,
+  {productId, added, restockId}: Restock,
+) =>
+  transact(backend, async transaction => {
+    const reference = doc(products(backend), productId);
+    const product = (await transaction.get(reference)).data();
+    if (!product) {
+      throw new Refusal('common.refusals.notFound');
+    }
+    if (product.restockId !== restockId) {
+      transaction.update(reference, {
+        stock: product.stock + added,
+        restockId,
+        updatedAt: serverTimestamp(),
+      });
+    }
+  });

@@ -27,7 +27,7 @@ import {priceListings} from './offers.service';
 export const MAX_QUERY_KEYS = 6;
 
 /** Bounds a page whose matches keep being dropped on the device. */
-const MAX_QUERIES_A_PAGE = 10;
+const MAX_QUERIES_A_PAGE = 20;
 
 export interface SearchCursor {
   tier: number;
@@ -112,7 +112,8 @@ export async function searchOffers(
     asked < MAX_QUERIES_A_PAGE && found.length < size && tier < tiers.length;
     asked++
   ) {
-    const wanted = size - found.length;
+    // A page at a time, so that each read fits a weak signal's patience.
+    const wanted = Math.min(SEARCH_PAGE, size - found.length);
     const batch: IndexedListing[] = await readAll(
       query(
         listings(backend),

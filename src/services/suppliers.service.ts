@@ -5,22 +5,25 @@ import {
   query,
   serverTimestamp,
   setDoc,
-  updateDoc,
 } from 'firebase/firestore';
 import type {Business} from '../../models/suppliers/business';
 import type {RateChoice} from '../../models/suppliers/customRate';
 import {MAX_FAVOURITES} from '../../models/suppliers/supplier';
 import type {Supplier} from '../../models/suppliers/supplier';
+import {SECOND} from '../../models/time';
 import type {Backend} from './backend.service';
 import {
   collectionOf,
   readOne,
   suppliers,
+  updateNow,
   watchAll,
   watchOne,
   type Feed,
 } from './documents.service';
 import {inTime, isDenied} from './failure.service';
+
+const ASK_AGAIN_MS = 15 * SECOND;
 
 export type BusinessChanges = Partial<Business & {published: boolean}>;
 
@@ -36,12 +39,23 @@ export const readSuppliers = async (backend: Backend, ids: string[]) =>
     supplier => supplier !== null,
   );
 
+/** A refusal ends a listener, so a hidden business is asked for again in a while. */
 export const watchSupplier =
   (backend: Backend, id: string): Feed<Supplier | null> =>
-  (onValue, onError) =>
-    watchOne(doc(suppliers(backend), id))(onValue, error =>
-      isDenied(error) ? onValue(null) : onError(error),
-    );
+  (onValue, onError) => {
+    let stop = listen();
+    function listen(): () => void {
+      return watchOne(doc(suppliers(backend), id))(onValue, error => {
+        if (!isDenied(error)) {
+          return onError(error);
+        }
+        const timer = setTimeout(() => (stop = listen()), ASK_AGAIN_MS);
+        stop = () => clearTimeout(timer);
+        onValue(null);
+      });
+    }
+    return () => stop();
+  };
 
 export function updateBusiness(
   backend: Backend,
@@ -49,17 +63,15 @@ export function updateBusiness(
   {position, ...changes}: BusinessChanges,
 ) {
   const isNewPair = changes.priceCurrency ?? changes.localCurrency;
-  return inTime(
-    updateDoc(doc(suppliers(backend), id), {
-      ...changes,
-      ...position,
-      ...(isNewPair && {
-        customRate: null,
-        customRateSetAt: null,
-        useCustomRate: false,
-      }),
+  return updateNow(backend, doc(suppliers(backend), id), {
+    ...changes,
+    ...position,
+    ...(isNewPair && {
+      customRate: null,
+      customRateSetAt: null,
+      useCustomRate: false,
     }),
-  );
+  });
 }
 
 /** The pair is written with the rate, so a rate never lands on another pair. */
@@ -68,12 +80,10 @@ export const saveRateChoice = (
   id: string,
   choice: RateChoice,
 ) =>
-  inTime(
-    updateDoc(doc(suppliers(backend), id), {
-      ...choice,
-      customRateSetAt: choice.customRate === null ? null : serverTimestamp(),
-    }),
-  );
+  updateNow(backend, doc(suppliers(backend), id), {
+    ...choice,
+    customRateSetAt: choice.customRate === null ? null : serverTimestamp(),
+  });
 
 const favourites = (backend: Backend, uid: string) =>
   collectionOf<{otherId: string}>(backend, `users/${uid}/favourites`);

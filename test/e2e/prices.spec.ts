@@ -156,3 +156,22 @@ test('a product shows its lowest recent price, and says when it goes off sale', 
   await suppliers(server).doc(supplier.id).update({published: false});
   await expect(buyer.text('This product is no longer on sale')).toBeVisible();
 });
+
+test('a rate that was said to fail never lands later', async ({
+  open,
+  server,
+}) => {
+  const {supplier} = await (await aTown(server)).shop({});
+  const seller = await open(asSupplier(supplier));
+  await seller.page.route(/:commit/, route => route.abort());
+  await editRate(seller, () => seller.fill('Your rate', '3.9'));
+  await seller.back();
+  await expect(seller.text(/^That wasn’t saved/)).toBeVisible();
+
+  await seller.page.unrouteAll();
+  await seller.toggle('Visible to buyers').click();
+  await expect(seller.toggle('Visible to buyers')).not.toBeChecked();
+  expect(
+    (await suppliers(server).doc(supplier.id).get()).data().customRate,
+  ).toBeNull();
+});

@@ -198,3 +198,31 @@ test('with the server silent, Explore and Requests keep their last results and n
   buyer.network.set('up');
   await expect(buyer.button('Cancel request')).toBeEnabled();
 });
+
+test('an order changed after a lost reply is not sent on top of the first unasked', async ({
+  open,
+  server,
+}) => {
+  const town = await aTown(server);
+  await town.shop({}, {});
+  const buyer = await open({user: town.buyer});
+  await expect(buyer.button(/Arroz extra/)).toBeVisible();
+  await buyer.page.route(/caserito-act/, route => {
+    if (route.request().postData()?.includes('"quantity":3')) {
+      buyer.network.set('loseReplies');
+    }
+    return route.continue();
+  });
+  await requestOrder(buyer, 'Arroz extra', 3);
+  await expect(buyer.text(/^Can’t reach the server/)).toBeVisible();
+
+  buyer.network.set('up');
+  await buyer.fill('Quantity', '4');
+  await buyer.tap('Send request');
+  await expect(buyer.text(/3 × Arroz extra/)).toBeVisible();
+  await buyer.tap('Keep only that one');
+  await expect(buyer.button('Send request')).toBeHidden();
+  expect(await requestsOf(server, town.buyer)).toMatchObject([
+    {lines: [{quantity: 3}]},
+  ]);
+});

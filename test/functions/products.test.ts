@@ -1,5 +1,5 @@
 import {products} from '../../functions/core/collections';
-import {editProduct} from '../../src/services/products.service';
+import {editProduct, restock} from '../../src/services/products.service';
 import {addProduct, addSupplier, addUser, stored} from '../support/market';
 import {aProduct} from '../support/samples';
 import {act, backendOf, isolatedServer, refusalOf} from '../support/servers';
@@ -123,4 +123,14 @@ test('an edit never writes over stock that moved since it was seen', async () =>
     name: 'Renamed',
     stock: 7,
   });
+});
+
+test('a retried restock adds once, and two phones’ restocks both count', async () => {
+  const supplier = await addSupplier(server);
+  const backend = await backendOf(server, supplier);
+  const product = await addProduct(server, supplier, {stock: 12});
+  for (const restockId of ['first', 'first', 'second']) {
+    await restock(backend, {productId: product.id, added: 10, restockId});
+  }
+  expect((await stored(products(server), product)).stock).toBe(32);
 });

@@ -151,6 +151,19 @@ describe('answering', () => {
     expect(await stock()).toBe(15);
   });
 
+  test('a request for a pack that has since changed is not accepted', async () => {
+    const {supplier, product, send, order} = await shop();
+    const {request} = await send(order(10));
+    await products(server).doc(product.id).update({'pack.size': '50'});
+    const accept = moveRequest(await backendOf(server, supplier), {
+      id: request.id,
+      move: 'accept',
+    });
+    expect((await refusalOf(accept)).code).toBe(
+      'requests.refusals.packChanged',
+    );
+  });
+
   test('only its buyer cancels a request', async () => {
     const {supplier, send, order} = await shop();
     const {request} = await send(order(1));

@@ -96,10 +96,12 @@ const COLLECTIONS = [
     allowed: {...readBy(PARTIES), create: OWNER},
   },
   {...serverOnly('threads/other_owner', PARTIES), party: true},
+  {...serverOnly('priceHistories/listed', []), allowed: {get: SIGNED_IN}},
+  serverOnly('priceHistories/unlisted', []),
   serverOnly('promotions/one', OWNER, ofOwner),
   serverOnly('subscriptions/one', OWNER, ofOwner),
-  ...['listings/one', 'tiles/one', 'priceHistories/one', 'rates/current'].map(
-    path => serverOnly(path, SIGNED_IN),
+  ...['listings/one', 'tiles/one', 'rates/current'].map(path =>
+    serverOnly(path, SIGNED_IN),
   ),
   ...[
     'deletionRequests/owner',
@@ -152,6 +154,8 @@ async function operationsOpenTo(
   }
   return open.sort();
 }
+
+beforeAll(() => put('listings/listed', {}));
 
 describe.each(COLLECTIONS)('$path', entry => {
   test.each(EVERYONE)('%s', async who => {

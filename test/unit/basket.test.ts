@@ -8,7 +8,7 @@ import {sumItems} from '../../models/lists/totals';
 import {sumMoney} from '../../models/money/decimal';
 import {draftRequests} from '../../models/requests/draft';
 import {enumerated, finish, solved} from '../support/basket';
-import {aList} from '../support/lists';
+import {aList, itemFor} from '../support/lists';
 import {aProduct, aSupplier, LIMA, ownRate, ratesOf} from '../support/samples';
 
 const money = max =>
@@ -152,4 +152,36 @@ test('the only seller of an item is among the 30, however many sell the rest', (
     LIMA,
   );
   expect([ranked.length, ranked[1]]).toEqual([30, 'saffron seller']);
+});
+
+test('a count is of the usual pack, and an amount is never met by a pack of unknown size', () => {
+  const sizes = [
+    anOffer('one', {price: '0.50', pack: kilos('0.05')}),
+    anOffer('two', {price: '4.00'}),
+  ];
+  expect(
+    plansFor([{label: 'arroz', quantity: '3'}], sizes).plans,
+  ).toMatchObject([{total: '12.00'}]);
+
+  const unsized = anOffer('one', {pack: null});
+  const basketChoice = {kind: 'pinned', productId: unsized.id};
+  expect(
+    plansFor([{label: 'arroz', wanted: kilos('10'), basketChoice}], [unsized])
+      .plans,
+  ).toEqual([]);
+});
+
+test('another size, or a stand-in for a product of unknown size, is not chosen unasked', () => {
+  const cups = (name, price) => anOffer(name, {name, price, pack: null});
+  const [large, small, rival] = [
+    cups('Vasos 16 oz', '9.00'),
+    cups('Vasos 4 oz', '2.00'),
+    cups('Vasos 16 oz Sol', '8.00'),
+  ];
+  expect(plansFor([large.name], [large, small, rival]).plans).toMatchObject([
+    {total: '8.00'},
+  ]);
+  expect(
+    plansFor([itemFor(large, {})], [large, small, rival]).plans,
+  ).toMatchObject([{total: '9.00'}]);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {compareOffers} from '../../models/compare/compare';
-import {offerOf} from '../../models/listings/offer';
+import {offerOf, quoteOffer} from '../../models/listings/offer';
 import {sortCheapestFirst} from '../../models/listings/search';
 import {
   lowestOf,
@@ -46,10 +46,30 @@ test.each([
   ['poyo', 'Pollo'],
   ['keso', 'Queso'],
   ['berries', 'Berry mix'],
+  ['eggs', 'Egg'],
+  ['yogurt', 'Yogur'],
+  ['harina pan', 'Harina P.A.N.'],
+  ['kilo de arroz', 'Arroz'],
+  ['huevos 30 unidades', 'Huevos x 30'],
   ['agua 1.5 litros', 'Agua 1,5 Lt'],
 ])('"%s" finds "%s" as a whole word', (typed, name) => {
   const {whole} = searchKeysOf(name);
   expect(queryKeysOf(typed).filter(key => !whole[key])).toEqual([]);
+});
+
+test.each([
+  ['cocacola', 'Coca-Cola'],
+  ['arroz 5 kg', 'Arroz', pack('5', 'kg')],
+])('"%s" finds "%s"', (typed, ...product) => {
+  expect(matchesKeys(searchKeysOf(...product), queryKeysOf(typed))).toBe(true);
+});
+
+test('a promotion never makes a product free', () => {
+  const offer = anOffer({
+    price: '0.04',
+    promotion: {discountPct: 90, startsAt: 0, endsAt: 2},
+  });
+  expect(quoteOffer(offer, 1).local).toBe('0.01');
 });
 
 test('cheapest first goes by converted unit price, with what cannot be ranked last', () => {

@@ -7,6 +7,8 @@ import {
   changeProducts,
   countByFilter,
   editProduct,
+  restock,
+  type Restock,
   watchCatalog,
   watchProduct,
   watchWholeCatalog,
@@ -23,6 +25,7 @@ export const {
   useProductQuery,
   useAddProductMutation,
   useEditProductMutation,
+  useRestockMutation,
   usePublishProductsMutation,
   useUnpublishProductsMutation,
   useChangeProductsMutation,
@@ -50,6 +53,9 @@ export const {
     ),
     editProduct: build.mutation(
       fromService(({backend}, edit: ProductEdit) => editProduct(backend, edit)),
+    ),
+    restock: build.mutation(
+      fromService(({backend}, delivery: Restock) => restock(backend, delivery)),
     ),
     publishProducts: build.mutation(
       fromService(({backend}, ids: string[]) =>

@@ -20,6 +20,8 @@ export const basket = {
     short: 'Not enough stock, or no rate for its price',
     unsure: 'No sure match. Tap to choose.',
     none: 'Not found nearby',
+    otherMeasure:
+      'Not sold by that measure. Change or remove its amount in your list.',
   },
   pinned: 'Pinned',
   pinHint: 'Pick one to pin it. Your list remembers the choice.',

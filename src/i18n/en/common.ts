@@ -124,4 +124,5 @@ export const common = {
   },
   noUnit: 'No unit',
   checkFields: 'Check the fields marked in red.',
+  notSaved: 'That wasn’t saved.',
 };

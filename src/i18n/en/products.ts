@@ -57,7 +57,7 @@ export const products = {
     added: 'Packs to add',
     result: 'Stock goes from {{from}} to {{to}}.',
     confirm: 'Add to stock',
-    done: '{{name}}: {{stock}} in stock',
+    done: 'Restocked {{name}}',
   },
   refusals: {
     catalogFull:

@@ -104,5 +104,13 @@ export const requests = {
     ownBusiness: 'You can’t order from your own business.',
     supplierGone: 'This supplier isn’t taking requests.',
     blocked: 'Requests between you and this supplier are blocked.',
+    packChanged:
+      '“{{name}}” now comes in another pack than the one requested. Reject the request, and ask for a new one.',
+  },
+  earlier: {
+    title: 'Your earlier request went through',
+    body: 'The supplier already has this one. You can cancel it in My requests.',
+    sendToo: 'Send the new one too',
+    keep: 'Keep only that one',
   },
 };

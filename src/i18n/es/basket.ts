@@ -22,6 +22,8 @@ export const basket: typeof english = {
     short: 'Sin stock suficiente o sin tasa para su precio',
     unsure: 'Sin coincidencia segura. Toca para elegir.',
     none: 'No se encontró cerca',
+    otherMeasure:
+      'No se vende en esa medida. Cambia o quita su cantidad en tu lista.',
   },
   pinned: 'Fijado',
   pinHint: 'Elige uno para fijarlo. Tu lista recordará la elección.',

@@ -127,4 +127,5 @@ export const common: typeof english = {
   },
   noUnit: 'Sin unidad',
   checkFields: 'Revisa los campos marcados en rojo.',
+  notSaved: 'No se guardó.',
 };

@@ -61,7 +61,7 @@ export const products: typeof english = {
     added: 'Cantidad a agregar',
     result: 'El stock pasa de {{from}} a {{to}}.',
     confirm: 'Agregar al stock',
-    done: '{{name}}: {{stock}} en stock',
+    done: 'Stock repuesto: {{name}}',
   },
   refusals: {
     catalogFull:

@@ -107,5 +107,13 @@ export const requests: typeof english = {
     ownBusiness: 'No puedes hacer pedidos a tu propio negocio.',
     supplierGone: 'Este proveedor no está recibiendo pedidos.',
     blocked: 'Los pedidos entre tú y este proveedor están bloqueados.',
+    packChanged:
+      '«{{name}}» ahora viene en otra presentación que la pedida. Rechaza el pedido y pide que lo envíen de nuevo.',
+  },
+  earlier: {
+    title: 'Tu pedido anterior sí llegó',
+    body: 'El proveedor ya tiene este pedido. Puedes cancelarlo en Mis pedidos.',
+    sendToo: 'Enviar también el nuevo',
+    keep: 'Dejar solo ese',
   },
 };

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {changedFields} from '../../../models/collections';
+import {useChanges} from '../../hooks/useChanges';
 import type {Business} from '../../../models/suppliers/business';
 import type {Supplier} from '../../../models/suppliers/supplier';
 import {LoadedScreen} from '../../components/LoadedScreen';
@@ -49,6 +49,7 @@ function KnownBusiness({supplier}: {supplier: Supplier}) {
   const {t} = useTranslation();
   const {toast} = useOverlays();
   const navigation = useAppNavigation();
+  const changesOf = useChanges<Business>();
   const [editBusiness] = useEditBusinessMutation();
   const {
     name,
@@ -78,7 +79,7 @@ function KnownBusiness({supplier}: {supplier: Supplier}) {
       initial={opened}
       hasOwnRate={supplier.customRate !== null}
       onSave={async business => {
-        await editBusiness(changedFields(opened, business)).unwrap();
+        await editBusiness(changesOf(opened, business)).unwrap();
         toast({text: t('common.saved')});
         navigation.goBack();
       }}

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {changedFields} from '../../../models/collections';
+import {useChanges} from '../../hooks/useChanges';
 import type {Unit} from '../../../models/products/pack';
 import type {Product} from '../../../models/products/product';
 import {
@@ -33,9 +33,11 @@ export function useProductForm(product: Product | null, supplier: Supplier) {
   const {media} = useServices();
   const navigation = useAppNavigation();
   const retryId = useRetryId('product');
+  const newId = useRef<string>(null);
   const [addProduct] = useAddProductMutation();
   const [editProduct] = useEditProductMutation();
   const [publishProducts] = usePublishProductsMutation();
+  const changesOf = useChanges<ProductDetails>();
   const [opened, setOpened] = useState(product);
 
   async function saveEdits(
@@ -43,7 +45,7 @@ export function useProductForm(product: Product | null, supplier: Supplier) {
     details: ProductDetails,
     status: Product['status'],
   ) {
-    const changes = changedFields<ProductDetails>(before, details);
+    const changes = changesOf(before, details);
     // A price means nothing without its currency and pack, so they go together.
     const {price, currency, pack} = details;
     const repriced = ['price', 'currency', 'pack'].some(
@@ -100,9 +102,11 @@ export function useProductForm(product: Product | null, supplier: Supplier) {
       if (opened) {
         await saveEdits(opened, details, status);
       } else {
+        // Held, so that mending a typo before a retry doesn't make a second product.
+        newId.current ??= retryId.idFor([details.name, details.pack]);
         await addProduct({
           ...details,
-          id: retryId.idFor([details.name, details.pack]),
+          id: newId.current,
           publish: status === 'published',
         }).unwrap();
         retryId.settle();

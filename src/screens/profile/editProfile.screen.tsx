@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {profileSchema, type Profile} from '../../../models/accounts/user';
-import {changedFields} from '../../../models/collections';
+import {useChanges} from '../../hooks/useChanges';
 import {useOverlays} from '../../components/overlays/overlayContext';
 import {Screen, Scroll} from '../../components/Screen';
 import {SendButton} from '../../components/SendButton';
@@ -18,6 +18,7 @@ import {
 export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
   const {t} = useTranslation();
   const {toast} = useOverlays();
+  const changesOf = useChanges<Profile>();
   const [updateProfile] = useUpdateProfileMutation();
   const {displayName, country, city, localCurrency, language} = useAccount();
   const [opened] = useState({
@@ -32,7 +33,7 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
     initial: opened,
     draftKey: 'profile',
     async save(profile) {
-      await updateProfile(changedFields(opened, profile)).unwrap();
+      await updateProfile(changesOf(opened, profile)).unwrap();
       toast({text: t('common.saved')});
       navigation.goBack();
     },
@@ -41,12 +42,7 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
   return (
     <Screen
       title={t('accounts.profile.edit')}
-      footer={
-        <SendButton
-          label={t('common.save')}
-          {...form.sending}
-        />
-      }>
+      footer={<SendButton label={t('common.save')} {...form.sending} />}>
       <Scroll>
         <ProfileFields form={form} currencyHint={t('accounts.currencyHint')} />
       </Scroll>

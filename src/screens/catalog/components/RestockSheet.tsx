@@ -11,9 +11,9 @@ import {SendButton} from '../../../components/SendButton';
 import {Sheet} from '../../../components/Sheet';
 import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/localeContext';
-import {useEditProductMutation} from '../../../features/products/productsApi';
+import {useRestockMutation} from '../../../features/products/productsApi';
 import {useForm} from '../../../hooks/useForm';
-import {movedStockOf} from '../../../services/products.service';
+import {v4 as uuid} from 'uuid';
 
 const USUAL_AMOUNTS = ['10', '24', '50', '100'];
 
@@ -22,49 +22,35 @@ interface Props {
   onClose(): void;
 }
 
-export function RestockSheet({
-  product: {id, name, ...product},
-  onClose,
-}: Props) {
+export function RestockSheet({product: {id, name, stock}, onClose}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {toast} = useOverlays();
-  const [editProduct] = useEditProductMutation();
-  // Held still, so that a retry after a lost reply doesn't add twice.
-  const [seenStock, setSeenStock] = useState(product.stock);
+  const [restock] = useRestockMutation();
+  const [restockId] = useState(() => uuid());
   const form = useForm({
-    schema: restockSchema(seenStock),
+    schema: restockSchema(stock),
     initial: {added: ''},
     async save({added}) {
-      const stock = seenStock + added;
-      const {error} = await editProduct({id, seenStock, changes: {stock}});
-      if (error) {
-        setSeenStock(movedStockOf(error) ?? seenStock);
-        throw error;
-      }
-      toast({
-        text: t('products.restock.done', {name, stock: format.number(stock)}),
-      });
+      await restock({productId: id, added, restockId}).unwrap();
+      toast({text: t('products.restock.done', {name})});
       onClose();
     },
   });
   const result = form.valid && {
-    from: format.number(seenStock),
-    to: format.number(seenStock + form.valid.added),
+    from: format.number(stock),
+    to: format.number(stock + form.valid.added),
   };
   return (
     <Sheet
       title={t('products.restock.title')}
       onClose={onClose}
       footer={
-        <SendButton
-          label={t('products.restock.confirm')}
-          {...form.sending}
-        />
+        <SendButton label={t('products.restock.confirm')} {...form.sending} />
       }>
       <Column gap={6}>
         <Txt kind="heading">{name}</Txt>
-        <StockBadge stock={seenStock} />
+        <StockBadge stock={stock} />
       </Column>
       <QuantityField
         {...form.field('added')}
