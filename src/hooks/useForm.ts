@@ -6,9 +6,9 @@ import {changedFields} from '../../models/collections';
 import {reasonOfInvalid, type FormContext} from '../../models/fields';
 import type {Reason} from '../../models/refusal';
 import {useOverlays} from '../components/overlays/overlayContext';
-import {draftOf, withDraft} from '../features/drafts/formDraft';
 import {useFormat} from '../context/localeContext';
 import {draftKept} from '../features/drafts/draftsSlice';
+import {draftOf, withDraft} from '../features/drafts/formDraft';
 import {reasonOf} from '../services/failure.service';
 import {useAppStore} from '../store';
 

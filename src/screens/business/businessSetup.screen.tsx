@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useChanges} from '../../hooks/useChanges';
 import type {Business} from '../../../models/suppliers/business';
 import type {Supplier} from '../../../models/suppliers/supplier';
 import {LoadedScreen} from '../../components/LoadedScreen';
@@ -12,6 +11,7 @@ import {
   useOpenBusinessMutation,
 } from '../../features/suppliers/suppliersApi';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useChanges} from '../../hooks/useChanges';
 import {useOwnBusiness} from '../../hooks/useSuppliers';
 import {useAppDispatch} from '../../store';
 import {BusinessForm} from './components/BusinessForm';

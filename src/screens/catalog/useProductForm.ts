@@ -1,6 +1,5 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useChanges} from '../../hooks/useChanges';
 import type {Unit} from '../../../models/products/pack';
 import type {Product} from '../../../models/products/product';
 import {
@@ -19,6 +18,7 @@ import {
   usePublishProductsMutation,
 } from '../../features/products/productsApi';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useChanges} from '../../hooks/useChanges';
 import {useForm} from '../../hooks/useForm';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useRetryId} from '../../hooks/useRetryId';

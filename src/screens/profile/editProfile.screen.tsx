@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {profileSchema, type Profile} from '../../../models/accounts/user';
-import {useChanges} from '../../hooks/useChanges';
 import {useOverlays} from '../../components/overlays/overlayContext';
 import {Screen, Scroll} from '../../components/Screen';
 import {SendButton} from '../../components/SendButton';
 import {useAccount} from '../../context/accountContext';
 import {useUpdateProfileMutation} from '../../features/accounts/accountsApi';
 import type {ScreenProps} from '../../hooks/useAppNavigation';
+import {useChanges} from '../../hooks/useChanges';
 import {useForm} from '../../hooks/useForm';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
 import {STOCK_RANGE, type Product} from '../../../../models/products/product';
 import {restockSchema} from '../../../../models/products/schemas';
 import {StockBadge} from '../../../components/Badge';
@@ -13,7 +14,6 @@ import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/localeContext';
 import {useRestockMutation} from '../../../features/products/productsApi';
 import {useForm} from '../../../hooks/useForm';
-import {v4 as uuid} from 'uuid';
 
 const USUAL_AMOUNTS = ['10', '24', '50', '100'];
 
