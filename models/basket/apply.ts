@@ -14,7 +14,7 @@ export const editsFor = (plan: BasketPlan, now: Instant): ItemEdit[] =>
       // Or a larger pack's surplus would count as needed the next time.
       const wanted = amountNeeded(item);
       const keepsNeed =
-        !samePack(item.link?.pack ?? null, offer.pack) &&
+        (!item.link || !samePack(item.link.pack, offer.pack)) &&
         packField().isValidSync(wanted);
       return {
         id: item.id,

@@ -42,8 +42,9 @@ export const ENGLISH_MARKS = new Set(
 
 /** They say nothing of what is inside: "Saco de arroz" is rice. */
 export const CONTAINERS = keysOf(`
-  atado bandeja bidon bolsa botella caja frasco jaba lata malla paquete saco
-  bag bottle box bunch can carton jar pack sack tray`);
+  atado balde bandeja bidon bolsa botella bulto caja cajon costal fardo frasco galon jaba lata malla manojo
+  paquete plancha pote rollo saco sobre tarro
+  bag bottle box bunch can carton case crate gallon jar pack sack tray tub`);
 
 /** With one of these it is no longer the plain thing: "Papas fritas". */
 export const ALTERATIONS = keysOf(`
