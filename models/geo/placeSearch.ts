@@ -5,6 +5,7 @@ import {partsOf, placeNamesIn} from './addressNames';
 import {
   countAround,
   plainWords,
+  withoutKind,
   type IndexedPlace,
   type PlaceIndex,
 } from './placeIndex';
@@ -84,6 +85,22 @@ export function locateAddress(
     found = within.length > 0 ? within : found;
   }
   return nearestFirst(found, home).map(({place}) => place);
+}
+
+/**
+ * The place that an address is sure to mean. The table lacks many districts, so
+ * a far match may be only a namesake unless the address names its region.
+ */
+export function surePlace(index: PlaceIndex, address: string, near: Point) {
+  const [place, other] = locateAddress(index, address, near);
+  if (!place || other) {
+    return null;
+  }
+  const region = keyOf(withoutKind(plainWords(place.region)));
+  return distanceKm(near, place) <= SAME_CITY_KM ||
+    placeNamesIn(index, address).some(name => keyOf(name) === region)
+    ? place
+    : null;
 }
 
 /** Best first: the whole name, its start, name and region, a later word. */

@@ -1,6 +1,8 @@
 import {changedFields} from '../collections';
 import {samePack, type Amount} from '../products/pack';
 import type {ItemFields} from './list';
+import {looseAmount} from './quantity';
+import {itemTotal} from './totals';
 
 type Purchase = Pick<ItemFields, 'link' | 'estPrice' | 'quantity'>;
 
@@ -49,9 +51,21 @@ export const itemOfValues = ({
 /** The fewest values that make these changes, so other phones' edits stand. */
 export function valuesToChange(item: ItemFields, changes: Partial<ItemFields>) {
   const edited = {...item, ...changes};
+  // A linked item's `wanted` is its whole need, which its packs must not multiply.
+  if (item.link && !edited.link && item.wanted && !('wanted' in changes)) {
+    edited.estPrice = itemTotal(edited);
+    edited.quantity = '1';
+  }
   const before = valuesOfItem(item);
-  return changedFields(
+  const values = changedFields(
     {...before, purchase: {...before.purchase, quantity: edited.quantity}},
     valuesOfItem(edited),
   );
+  // If this purchase beats another phone's link, it must beat that link's total too.
+  return values.purchase &&
+    !edited.link &&
+    edited.wanted &&
+    !looseAmount(edited)
+    ? {...values, wanted: edited.wanted}
+    : values;
 }

@@ -38,7 +38,7 @@ export interface ListItem {
   label: string;
   /** What `estPrice` is multiplied by: packs, when the item is linked. */
   quantity: Decimal;
-  /** How much is needed in all, such as 2.5 kg. Never a count of packs. */
+  /** Such as 2.5 kg: for each of `quantity`, or in all once the item is linked. */
   wanted: Amount | null;
   /** For one, in the list's currency. Null when it isn't known. */
   estPrice: Decimal | null;

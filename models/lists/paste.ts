@@ -3,12 +3,10 @@ import type {DecimalSign} from '../money/format';
 import {MAX_PRODUCT_NAME} from '../products/product';
 import {Refusal, type Reason} from '../refusal';
 import {checkItems} from './limits';
+import {partsOf, type WrittenItem} from './lineParts';
 import {MAX_LIST_ITEMS, type ItemFields} from './list';
-import {DIGITS, findAmount, readNumber} from './spokenAmount';
 
 export const MAX_PASTED_CHARACTERS = 50_000;
-
-export type WrittenItem = Pick<ItemFields, 'label' | 'quantity' | 'wanted'>;
 
 export type PastedLine = {id: string; text: string} & (
   | {item: WrittenItem; isHeading: boolean; flaw?: undefined}
@@ -22,23 +20,17 @@ const CHAT_HEAD =
   /^(?:\[[^\]]{0,20}\d:\d\d[^\]]{0,24}\]|\d+\/\d+\/\d+,? \d+:\d\d[^-]{0,10}-) [^:]{1,40}: ?/;
 const BULLET =
   /^(?:[-–—+>•·◦▪▫■□●○☐☑☒✓✔✅➡→] ?|\* |\[[ x]?\] ?|\d{1,3}(?:\.-|\)) ?|\d{1,3}\.(?!\d) ?)+/i;
-const EMPHASIS = /^([*_])(.+)\1$/;
+const DASHED_NUMBER = /^ *(\d{1,3}) ?[-–] /;
+const EMPHASIS = /(^| )([*_]{1,2})([^*_ ][^*_]*)\2/g;
+const EMOJI = String.raw`(?:[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf\u200d ])+`;
+const EMOJI_FIRST = new RegExp(`^(?:\\d\\u20e3 ?|${EMOJI})(?=.{0,9}\\w)`);
+const EMOJI_LAST = new RegExp(`([\\w)])${EMOJI}$`);
 const MONEY = String.raw`-?[\d.,' ]+ [A-Z]{3}$`;
 // The title, totals and prices of a list that this app shared.
 const HEADING = new RegExp(`^#+ |:$|: ${MONEY}`);
 const SHARED_PRICE = new RegExp(` — ${MONEY}`);
-
-const TIMES_FIRST = new RegExp(`^(${DIGITS}) ?[x×] (.+)$`, 'i');
-const TIMES_LAST = new RegExp(
-  String.raw`^(.*\D) \(?[x×] ?(${DIGITS})\)?$`,
-  'i',
-);
-const COUNT_FIRST = new RegExp(`^(${DIGITS})(?: (?:de )?(.+))?$`, 'i');
-const COUNT_LAST = new RegExp(
-  String.raw`^(.+?)(?: ?[:=] ?|, | [-–] | \()(${DIGITS})\)?$`,
-);
-const CONTAINER =
-  /^(?:atado|balde|bandeja|bid[oó]n|bolsa|botella|caja|frasco|lata|malla|paquete|plancha|rollo|saco|sobre|tarro|bag|bottle|box|bunch|can|carton|jar|pack|packet|roll|sack|tin|tray)(?:e?s)? /i;
+// "Arroz - 18.00" doesn't say what that price buys, so it is left out.
+const PRICE = /(?: [-–]|[:=]) ?\d+[.,]\d\d$|[ :=–-]+(?:S\/\.?|\$) ?[\d.,]+$/i;
 
 export const linesOf = (text: string) =>
   text.split(/[\r\n\u2028\u2029]+/).filter(line => line.trim() !== '');
@@ -57,44 +49,20 @@ const tidied = (line: string) =>
     .replace(/\s+/g, ' ')
     .trim()
     .replace(CHAT_HEAD, '')
+    .replace(EMPHASIS, '$1$3')
+    .replace(EMOJI_FIRST, '')
+    .replace(DASHED_NUMBER, '')
     .replace(BULLET, '')
-    .replace(EMPHASIS, '$2');
+    .replace(EMOJI_FIRST, '')
+    .replace(EMPHASIS, '$1$3');
 
-function partsOf(text: string, sign: DecimalSign): Partial<WrittenItem> {
-  const timesFirst = TIMES_FIRST.exec(text);
-  const timesLast = TIMES_LAST.exec(text);
-  const times = timesFirst?.[1] ?? timesLast?.[2];
-  if (times) {
-    // In "arroz 5 kg x3" the size is the pack's, and stays in the name.
-    return {
-      label: timesFirst?.[2] ?? timesLast?.[1],
-      quantity: readNumber(times, sign),
-    };
-  }
-
-  const amount = findAmount(text);
-  const countFirst = COUNT_FIRST.exec(text);
-  const countLast = COUNT_LAST.exec(text);
-  const count = countFirst?.[1] ?? countLast?.[2];
-  const label = countFirst ? countFirst[2] : countLast?.[1];
-  if (
-    amount &&
-    !(
-      countFirst &&
-      COUNT_FIRST.test(amount.rest) &&
-      text.startsWith(amount.rest)
-    )
-  ) {
-    return {label: amount.rest, wanted: amount.read(sign)};
-  }
-  if (!count) {
-    return {label: text};
-  }
-  const number = readNumber(count, sign);
-  // "12 huevos" are twelve eggs, but "3 latas de atún" are three packs.
-  return amount || CONTAINER.test(label ?? '') || number.includes('.')
-    ? {label, quantity: number}
-    : {label, wanted: {size: number, unit: 'piece'}};
+/** Before a dash, numbers are the lines' own unless none follows from the last. */
+function withDashedCounts(lines: string[]) {
+  const numbers = lines.flatMap(line => DASHED_NUMBER.exec(line)?.[1] ?? []);
+  return numbers.length > 1 &&
+    numbers.every((number, at) => +number - 1 !== Number(numbers[at - 1]))
+    ? lines.map(line => line.replace(/^( *\d+) ?[-–] (?=\D+$)/, '$1 '))
+    : lines;
 }
 
 /** Reads one line, such as "2,5 kg arroz". Throws a Refusal that names its flaw. */
@@ -104,7 +72,11 @@ function readItem(line: string, sign: DecimalSign): WrittenItem {
     throw new Refusal('common.refusals.tooLong', {max: MAX_PRODUCT_NAME});
   }
   const parts = partsOf(
-    text.replace(SHARED_PRICE, '').replace(/[ ,;.]+$/, ''),
+    text
+      .replace(EMOJI_LAST, '$1')
+      .replace(SHARED_PRICE, '')
+      .replace(/( c\/u)?[ ,;.]*$/, '')
+      .replace(PRICE, ''),
     sign,
   );
   const label = (parts.label ?? '').replace(/^[ :,–-]+|[ :,·–-]+$/g, '');
@@ -140,7 +112,9 @@ export function previewLine(
 
 /** A line's id is its text and which repeat it is, so it outlasts edits to the others. */
 export function previewList(text: string, sign: DecimalSign) {
-  const lines = linesOf(text).filter(line => tidied(line) !== '');
+  const lines = withDashedCounts(linesOf(text)).filter(
+    line => tidied(line) !== '',
+  );
   // "arroz, 2 kg papa, aceite" on a single line is three things, and "arroz, 2 kg" one.
   const parts = lines.flatMap(line => line.split(/[,;] +(?=\S)/));
   const isRunOn =

@@ -42,7 +42,7 @@ export interface PriceMove {
 }
 
 /** As listed or, if the pack has changed size, the whole packs that cover as much. */
-export function packsToday(item: ListItem, {pack}: Offer) {
+export function packsToday(item: ListItem, {pack}: Pick<Offer, 'pack'>) {
   const needed = !samePack(item.link?.pack ?? null, pack) && amountNeeded(item);
   const packs = needed && packsCovering(needed, pack);
   return packs ? String(Math.min(packs, QUANTITY_RANGE.max)) : item.quantity;

@@ -11,15 +11,17 @@ type Measured = Pick<ItemFields, 'quantity' | 'wanted'> &
 const SMALL_UNIT_STEP = 100;
 
 /** Null when the item only counts packs, of whatever size. */
-export const amountNeeded = ({
+export function amountNeeded({
   wanted,
   link,
   quantity,
-}: Measured): Amount | null =>
-  wanted ??
-  (link?.pack
-    ? {...link.pack, size: Big(link.pack.size).times(quantity).toFixed()}
-    : null);
+}: Measured): Amount | null {
+  if (link && wanted) {
+    return wanted;
+  }
+  const each = link ? link.pack : wanted;
+  return each && {...each, size: Big(each.size).times(quantity).toFixed()};
+}
 
 /** For an item bought loose, as "2 kg onions" is, the amount that its price is for. */
 export const looseAmount = ({wanted, link, quantity}: Measured) =>

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import {indexById} from '../collections';
 import type {Offer} from '../listings/offer';
+import type {Decimal} from '../money/decimal';
 import {draftRequests, type RequestDraft} from '../requests/draft';
 import {
   stands,
@@ -110,16 +111,53 @@ export const listedPacks = (items: ListItem[], product: {productId: string}) =>
     .reduce((sum, item) => sum.plus(item.quantity), Big(0))
     .toFixed();
 
+const linesWithItems = (items: ListItem[], request: OrderRequest) => {
+  const sent = items.filter(({id}) => request.listItemIds?.includes(id));
+  return request.lines.map(line => ({line, listed: itemsOfLine(sent, line)}));
+};
+
 /** Brings items to the prices and whole packs that were ordered, so the budget is true. */
 export const editsAfterSending = (
   items: ListItem[],
   request: OrderRequest,
 ): ItemEdit[] =>
-  request.lines.flatMap(line =>
-    itemsOfLine(items, line).map(({id, link, quantity}, _, repeats) => ({
-      id,
-      link: link && {...link, pack: line.pack},
-      ...(line.unitPriceLocal !== null && {estPrice: line.unitPriceLocal}),
-      quantity: repeats.length === 1 ? String(line.quantity) : quantity,
-    })),
+  linesWithItems(items, request).flatMap(({line, listed}) =>
+    listed.map(item => {
+      const packs = packsToday(item, line);
+      const wasRounded =
+        listed.length === 1 && Math.ceil(+packs) === line.quantity;
+      return {
+        id: item.id,
+        link: item.link && {...item.link, pack: line.pack},
+        ...(line.unitPriceLocal !== null && {estPrice: line.unitPriceLocal}),
+        quantity: wasRounded ? String(line.quantity) : packs,
+      };
+    }),
   );
+
+export interface Mismatch {
+  /** The packs of the item's product that the supplier was asked for. */
+  ordered: number;
+  /** The packs that can leave the item, to be ordered as another. */
+  rest: Decimal | null;
+}
+
+/** The sent items whose quantity is no longer what was ordered. */
+export function mismatchesOf(items: ListItem[], requests: OrderRequest[]) {
+  const mismatches: Partial<Record<string, Mismatch>> = {};
+  const lines = requests
+    .filter(stands)
+    .flatMap(request => linesWithItems(items, request));
+  for (const {line, listed} of lines) {
+    const over = Big(listedPacks(listed, line)).minus(line.quantity);
+    // Less than a pack under is only the rounding up to whole packs.
+    for (const {id, quantity} of over.gt(0) || over.lte(-1) ? listed : []) {
+      const rest = over.lt(quantity) ? over : Big(quantity).minus(1);
+      mismatches[id] = {
+        ordered: line.quantity,
+        rest: rest.gt(0) ? rest.toFixed() : null,
+      };
+    }
+  }
+  return mismatches;
+}

@@ -28,21 +28,23 @@ const NUMBER_WORDS = new Map(
   ),
 );
 
-export const DIGITS = String.raw`(?:\d+ )?\d/[2348]|\d*[.,]?\d+(?:[.,]\d+)*`;
-const NUMBER = [DIGITS, ...NUMBER_WORDS.keys()]
+export const DIGITS = String.raw`(?:\d+ (?:y |and )?)?\d/[2348]|\d+ y medi[oa]|\d*[.,]?\d+(?:[.,]\d+)*`;
+export const NUMBER = [DIGITS, ...NUMBER_WORDS.keys()]
   .sort((a, b) => b.length - a.length)
   .join('|');
-const UNIT = String.raw`([a-z]+\.?)( y medi[oa])?`;
+const UNIT = String.raw`([a-z]+\.?)(?: (?:y |(?=\d/\d de ))(medi[oa]|(?:un )?cuarto|\d/[248]))?`;
 const SIZE = String.raw`(?:(${NUMBER}) |(${DIGITS}))`;
 const AT_START = new RegExp(
   `^${SIZE}?(?:de )?${UNIT}(?: (?:de |of )?(.*))?$`,
   'i',
 );
 const AT_END = new RegExp(
-  String.raw`^(.*?)(?: x ?|[ (:=]+)${SIZE}${UNIT}\)?$`,
+  String.raw`^(.*?)(?: x ?| de | of |[ (:=]+)${SIZE}${UNIT}\)?$`,
   'i',
 );
-const FRACTION = /^(?:(\d+) )?(\d)\/(\d)$/;
+const FRACTION = /^(?:(\d+) \D*)?(\d)\/(\d)$/;
+const OUNCES = /^(?:oz|onzas?|ounces?)\.?$/i;
+const OUNCES_PER_POUND = 16;
 
 /** Throws a Refusal if it can be read two ways, or is out of range. */
 export function readNumber(
@@ -50,7 +52,8 @@ export function readNumber(
   decimalSign: DecimalSign,
   unit?: Unit,
 ) {
-  const [, whole = 0, part, of] = FRACTION.exec(text) ?? [];
+  const [, whole = 0, part, of] =
+    FRACTION.exec(text.replace(/medi[oa]/i, '1/2')) ?? [];
   // Nobody weighs to a thousandth of a gram, so "1.500 g" may be thousands.
   const places =
     unit && ['kg', 'lb', 'l', 'm'].includes(unit)
@@ -76,22 +79,30 @@ export function readNumber(
 interface Found {
   /** The text without the amount. */
   rest: string;
+  /** Whether the text begins with the amount. */
+  leads: boolean;
   read(decimalSign: DecimalSign): Amount;
 }
 
 function found(
+  leads: boolean,
   rest = '',
   number: string | undefined,
   word = '',
-  half?: string,
+  fraction?: string,
 ): Found | null {
-  const unit = unitNamed(word);
-  return unit && (number || half)
+  // After a name, as in "vasos 8 oz", ounces say which kind.
+  const inOunces = leads && OUNCES.test(word);
+  const unit = inOunces ? 'lb' : unitNamed(word);
+  return unit && (number || fraction)
     ? {
         rest,
+        leads,
         read: decimalSign => ({
           size: Big(readNumber(number ?? '1', decimalSign, unit))
-            .plus(half ? 0.5 : 0)
+            .plus(fraction ? readNumber(fraction, decimalSign, unit) : 0)
+            .div(inOunces ? OUNCES_PER_POUND : 1)
+            .round(PACK_PLACES, Big.roundDown)
             .toFixed(),
           unit,
         }),
@@ -104,7 +115,8 @@ export function findAmount(text: string) {
   const start = AT_START.exec(text);
   const end = AT_END.exec(text);
   return (
-    (start && found(start[5], start[1] ?? start[2], start[3], start[4])) ??
-    (end && found(end[1], end[2] ?? end[3], end[4], end[5]))
+    (start &&
+      found(true, start[5], start[1] ?? start[2], start[3], start[4])) ??
+    (end && found(false, end[1], end[2] ?? end[3], end[4], end[5]))
   );
 }

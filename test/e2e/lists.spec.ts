@@ -338,6 +338,7 @@ test('a list’s requests go once each, through a refusal, a lost reply and a re
   phone.network.set('up');
   await openList(phone);
   await expect(phone.button(/^Arroz/)).toContainText('Pending');
+  await expect(phone.button(/^Arroz/)).toContainText('3 × 10.00');
   await phone.tap('Send requests');
   await expect(
     phone.text('Nothing on this list is left to send.'),
@@ -351,4 +352,32 @@ test('a list’s requests go once each, through a refusal, a lost reply and a re
     .doc(sent[0].id)
     .update({status: 'rejected', reason: 'Closed'});
   await expect(phone.button('Send 1 request')).toBeEnabled();
+});
+
+test('packs added after sending are shown as not ordered, and can be', async ({
+  server,
+  open,
+}) => {
+  const user = await addUser(server);
+  const supplier = await addSupplier(server, newTown().point);
+  const rice = await onSale(server, supplier, {name: 'Arroz', currency: 'PEN'});
+  await addList(server, user, {}, [itemFor(rice, supplier, {quantity: '2'})]);
+  const phone = await openList(await open({user}));
+  await phone.tap('Send requests');
+  await phone.tap('Send 1 request');
+  await phone.text('Nothing on this list is left to send.').waitFor();
+  await phone.back();
+  for (let step = 0; step < 3; step++) {
+    await phone.tap('Increase Arroz');
+  }
+  await expect(phone.button(/^Arroz/)).toContainText('You ordered 2');
+  await phone.tap('Order 3 more');
+  await phone.tap('Send 1 request');
+  await expect
+    .poll(async () =>
+      (await requestsOf(server, user))
+        .map(({lines}) => lines[0].quantity)
+        .sort(),
+    )
+    .toEqual([2, 3]);
 });

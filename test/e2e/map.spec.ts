@@ -115,9 +115,10 @@ test('an address that the table lacks asks for a pin, which further typing leave
   await expect(phone.text(/We couldn’t place your business/)).toBeVisible();
 
   await phone.fill('Address', 'Av. Arequipa 1800, Huacho');
-  await expect(
-    phone.text(/centre of Huacho, Lima, 12\d km from Lima/),
-  ).toBeVisible();
+  await phone.tap('Open my business');
+  await expect(phone.text(/We couldn’t place your business/)).toBeVisible();
+  await phone.tap(/^Huacho/);
+  await expect(phone.text(/centre of Huacho, Lima/)).toBeVisible();
   await phone.tap('Set a pin on the map');
   await mapOf(phone).hover();
   const {x, y} = await middleOf(mapOf(phone));

@@ -1,5 +1,11 @@
 import {bindActionCreators, configureStore} from '@reduxjs/toolkit';
-import {stepped} from '../../models/lists/quantity';
+import {
+  itemOfValues,
+  valuesOfItem,
+  valuesToChange,
+} from '../../models/lists/itemValues';
+import {amountNeeded, stepped} from '../../models/lists/quantity';
+import {mismatchesOf} from '../../models/lists/review';
 import {listEdits} from '../../src/features/lists/listEdits';
 import {ledgerChanged, listsSlice} from '../../src/features/lists/listsSlice';
 import {
@@ -132,4 +138,78 @@ test.each([
   ],
 ])('stepping %# changes what the buyer means', (fields, way, expected) => {
   expect(stepped(aList({}, [fields]).items[0], way)).toEqual(expected);
+});
+
+test('three 5 kg bags stay 15 kg when their link is undone, removed or beaten by another phone', () => {
+  const {edits, id, items} = withList([]);
+  edits.addItems(id, [{label: 'arroz', quantity: '3', wanted: kg('5')}]);
+  const [item] = items();
+  const link = {...linked, id: item.id, quantity: '15', wanted: kg('15')};
+  edits.editItems(id, [link])();
+  const [undone] = items();
+  edits.editItems(id, [link]);
+  const [applied] = items();
+  edits.editItems(id, [{id: item.id, link: null}]);
+  const beaten = itemOfValues({
+    ...valuesOfItem(applied),
+    ...valuesToChange(item, {estPrice: '20.00'}),
+  });
+  expect([undone, applied, items()[0], beaten].map(amountNeeded)).toEqual(
+    Array(4).fill(kg('15')),
+  );
+});
+
+describe('2.5 at 10.00, ordered as 3 at 12.00 with the reply lost', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  function withOrder() {
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(1000);
+    const {edits, id, items} = withList([]);
+    edits.addItems(id, [{...linked, quantity: '2.5', estPrice: '10.00'}]);
+    const request = {
+      status: 'pending',
+      createdAt: 2000,
+      listItemIds: [items()[0].id],
+      lines: [{...linked.link, quantity: 3, unitPriceLocal: '12.00'}],
+    };
+    clock.mockReturnValue(3000);
+    return {
+      edits,
+      items,
+      edit: fields => edits.editItems(id, [{id: items()[0].id, ...fields}]),
+      follow: () => edits.followRequest(id, request),
+      mismatches: () => Object.values(mismatchesOf(items(), [request])),
+    };
+  }
+
+  test.each([
+    [{}, '3', '12.00', []],
+    [{estPrice: '11.00'}, '3', '11.00', []],
+    [{quantity: '2'}, '2', '12.00', [{ordered: 3, rest: null}]],
+    [{quantity: '5'}, '5', '12.00', [{ordered: 3, rest: '2'}]],
+  ])(
+    'and then edited by %j is %s at %s',
+    (fields, quantity, estPrice, expected) => {
+      const {items, edit, follow, mismatches} = withOrder();
+      edit(fields);
+      follow();
+      const followed = items();
+      follow();
+      expect(items()).toBe(followed);
+      expect(followed).toMatchObject([{quantity, estPrice}]);
+      expect(mismatches()).toEqual(expected);
+    },
+  );
+
+  test('gives the packs added since to a new item', () => {
+    const {edits, items, edit, mismatches} = withOrder();
+    edit({quantity: '5'});
+    edits.splitItem(items()[0], '2');
+    expect(
+      items()
+        .map(item => item.quantity)
+        .sort(),
+    ).toEqual(['2', '3']);
+    expect(mismatches()).toEqual([]);
+  });
 });

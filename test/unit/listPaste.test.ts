@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import {pasteSchema, previewLine, previewList} from '../../models/lists/paste';
+import {
+  pasteSchema,
+  previewLine,
+  previewList,
+  quickItem,
+} from '../../models/lists/paste';
+import {amountNeeded} from '../../models/lists/quantity';
 import {flawOfItem} from '../../models/lists/schemas';
 import {listTotals} from '../../models/lists/totals';
 import {createFormatter} from '../../src/i18n/formatter';
@@ -40,8 +46,50 @@ test.each([
   ['arroz x 5kg', 'arroz | 5 kg'],
   ['huevos: 12', 'huevos | 12 piece'],
   ['3x leche', 'leche | ×3'],
-  ['arroz 5 kg x3', 'arroz 5 kg | ×3'],
-  ['3 aceite 1 L', 'aceite 1 L | ×3'],
+  ['arroz 5 kg x3', 'arroz | ×3 | 5 kg'],
+  ['3 aceite 1 L', 'aceite | ×3 | 1 l'],
+  ['2 sacos de arroz 50 kg', 'sacos de arroz | ×2 | 50 kg'],
+  ['2 sacos de 50 kg de arroz', 'sacos de arroz | ×2 | 50 kg'],
+  ['dos sacos de arroz de 50 kg', 'sacos de arroz | ×2 | 50 kg'],
+  ['arroz 2 sacos de 50 kg c/u', 'arroz (sacos) | ×2 | 50 kg'],
+  ['arroz 2 sacos de 50 kg', 'arroz (sacos) | ×2 | 50 kg'],
+  ['aceite 6 botellas de 1 lt', 'aceite (botellas) | ×6 | 1 l'],
+  ['aceite 1 L x 12 botellas', 'aceite (botellas) | ×12 | 1 l'],
+  ['aceite 1 L x12', 'aceite | ×12 | 1 l'],
+  ['aceite 1Lx12', 'aceite | ×12 | 1 l'],
+  ['aceite 1 L: 12', 'aceite | ×12 | 1 l'],
+  ['agua 12 x 500 ml', 'agua | ×12 | 500 ml'],
+  ['12x500ml agua', 'agua | ×12 | 500 ml'],
+  ['agua 500 ml x 12 und', 'agua | ×12 | 500 ml'],
+  ['3 cajas leche x 24', 'cajas leche | ×3 | 24 piece'],
+  ['leche 3 cajas x 24', 'leche (cajas) | ×3 | 24 piece'],
+  ['2 bandejas huevos x 30', 'bandejas huevos | ×2 | 30 piece'],
+  ['2 cajas de agua 12 x 500 ml', 'cajas de agua | ×2 | 6000 ml'],
+  ['2 cajas de aceite 1 L x 12', 'cajas de aceite | ×2 | 12 l'],
+  ['3 leche x 24', 'leche | ×3 | 24 piece'],
+  ['agua (12 x 500 ml)', 'agua | ×12 | 500 ml'],
+  ['1 saco y medio de papa', 'saco de papa | ×1.5'],
+  ['2 kg 1/2 de papa', 'papa | 2.5 kg'],
+  ['* 2 kg *papa*', 'papa | 2 kg'],
+  ['leche 6 latas', 'leche (latas) | ×6'],
+  ['six pack cerveza', 'six pack cerveza'],
+  ['2 bultos de harina', 'bultos de harina | ×2'],
+  ['2 jabas de huevo', 'jabas de huevo | ×2'],
+  ['2 galones de aceite', 'galones de aceite | ×2'],
+  ['2 cases tomatoes', 'cases tomatoes | ×2'],
+  ['8 oz cheese', 'cheese | 0.5 lb'],
+  ['vasos 8 oz', 'vasos 8 oz'],
+  ['2 y 1/2 kg papa', 'papa | 2.5 kg'],
+  ['2 kg y 1/2 de papa', 'papa | 2.5 kg'],
+  ['papa 2 y medio kilos', 'papa | 2.5 kg'],
+  ['kilo y cuarto de papa', 'papa | 1.25 kg'],
+  ['1 - arroz', 'arroz'],
+  ['2 - papa', 'papa'],
+  ['Arroz - 18.00', 'Arroz'],
+  ['Arroz 5 kg S/ 18', 'Arroz | 5 kg'],
+  ['🍅 2 kg tomate', 'tomate | 2 kg'],
+  ['- 🍅*tomate* 2 kg 🍅', 'tomate | 2 kg'],
+  ['*2 kg* tomate', 'tomate | 2 kg'],
   ['3 latas de atún', 'latas de atún | ×3'],
   ['1/2 pollo', 'pollo | ×0.5'],
   ['2 limones', 'limones | 2 piece'],
@@ -81,10 +129,23 @@ test.each([
 
 test.each([
   ['arroz, 2,5 kg papa; aceite x2', ['arroz', 'papa | 2.5 kg', 'aceite | ×2']],
+  ['1 - arroz\n2 - papa\n4 - sal', ['arroz', 'papa', 'sal']],
+  ['12 - huevos\n6 - panes', ['huevos | 12 piece', 'panes | 6 piece']],
   ['arroz, 2 kg', ['arroz | 2 kg']],
   ['sal, fina\r\n\r\n---\r\npan', ['sal, fina', 'pan']],
 ])('the text %j holds %j', (text, expected) => {
   expect(previewList(text, '.').map(summary)).toEqual(expected);
+});
+
+test.each([
+  ['Aceite 1 L', '12', '12', 'l'],
+  ['2 sacos de arroz 50 kg', '1', '100', 'kg'],
+  ['arroz 5 kg x3', '1', '15', 'kg'],
+  ['aceite 1 L x12', '1', '12', 'l'],
+])('%j with quantity %s needs %s %s', (label, quantity, size, unit) => {
+  expect(
+    amountNeeded(quickItem({label, quantity, estPrice: null}, '.')),
+  ).toEqual({size, unit});
 });
 
 test.each(['PE', 'VE'])(

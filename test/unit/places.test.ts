@@ -1,4 +1,8 @@
-import {locateAddress, searchPlaces} from '../../models/geo/placeSearch';
+import {
+  locateAddress,
+  searchPlaces,
+  surePlace,
+} from '../../models/geo/placeSearch';
 import {distanceKm} from '../../models/geo/point';
 import {loadPlaces} from '../../src/services/places.service';
 import {LIMA} from '../support/samples';
@@ -78,6 +82,20 @@ test('a namesake close by is taken, and far ones are left for the user to choose
     'Miraflores, Arequipa',
   ]);
   expect(await locate(address, {lat: -3.75, lng: -73.25})).toHaveLength(4);
+});
+
+test.each([
+  ['Comas', undefined],
+  ['Av. Sucre 500, Pueblo Libre', undefined],
+  ['Jr. Junín 200, Comas', undefined],
+  ['Comas, Lima', 'Lima'],
+  ['Pueblo Libre, Lima', 'Lima'],
+  ['Comas, Junín', 'Comas'],
+  ['Av. Grau 300, Huacho, Lima', 'Huacho'],
+  ['Av. El Sol 100, Cusco', 'Cusco'],
+  ['Miraflores', 'Miraflores'],
+])('from Lima, "%s" is taken unasked as %s', async (address, name) => {
+  expect(surePlace(await loadPlaces('PE'), address, LIMA)?.name).toBe(name);
 });
 
 test('suggestions put the nearest namesake first, and follow the typing', async () => {

@@ -1,9 +1,11 @@
 // Every way to change a list. Each takes effect at once, signal or not, or
 // throws a Refusal and changes nothing.
+import Big from 'big.js';
 import {v4 as randomId} from 'uuid';
 import {indexById} from '../../../models/collections';
 import {
   itemCreation,
+  itemOf,
   listCreation,
   type Change,
 } from '../../../models/lists/documents';
@@ -12,11 +14,15 @@ import {checkItems, checkRoom} from '../../../models/lists/limits';
 import {
   BLANK_ITEM,
   type ItemEdit,
+  type ListItem,
   type NewItem,
 } from '../../../models/lists/list';
 import {editsToMove, positionAfter} from '../../../models/lists/order';
+import {editsAfterSending} from '../../../models/lists/review';
 import type {ListDetails} from '../../../models/lists/schemas';
+import type {Decimal} from '../../../models/money/decimal';
 import {Refusal} from '../../../models/refusal';
+import type {OrderRequest} from '../../../models/requests/request';
 import {copyAt} from '../../sync/ledger';
 import {withEdits} from '../../sync/merge';
 import type {Thunk} from '../thunk';
@@ -151,6 +157,53 @@ export const listEdits = {
         throw new Refusal('lists.refusals.itemGone');
       }
       return dispatch(recordWithUndo(changes, reverse));
+    },
+
+  /**
+   * Brings a request's items to what was ordered, as an edit made when it was
+   * sent. So it can be repeated, on any phone, and every later edit stands.
+   */
+  followRequest:
+    (listId: string, request: OrderRequest): Edit =>
+    (dispatch, getState) => {
+      const {ledger} = getState().lists;
+      const items = selectList(getState(), listId)?.items;
+      if (!ledger || !items) {
+        return;
+      }
+      const {createdAt} = request;
+      const changes = editsAfterSending(items, request).flatMap(
+        ({id, ...fields}) => {
+          const copy = copyAt(ledger, {listId, id});
+          const values = Object.entries(
+            copy ? valuesToChange(itemOf(copy), fields) : {},
+          ).filter(([field]) => (copy?.updatedAt[field] ?? 0) < createdAt);
+          return values.length > 0
+            ? {listId, id, values: Object.fromEntries(values)}
+            : [];
+        },
+      );
+      if (changes.length > 0) {
+        const phoneTime = createdAt - (ledger.clock?.offset ?? 0);
+        dispatch(ledgerChanged(withEdits(ledger, changes, phoneTime)));
+      }
+    },
+
+  /** An item is sent once, so packs added since become another. Returns its id. */
+  splitItem:
+    (item: ListItem, rest: Decimal): Edit<string> =>
+    (dispatch, getState) => {
+      const {listId} = item;
+      checkRoom(selectLists(getState()), existingList(getState(), listId), 1);
+      const id = randomId();
+      const quantity = Big(item.quantity).minus(rest).toFixed();
+      dispatch(
+        record([
+          {listId, id: item.id, values: valuesToChange(item, {quantity})},
+          itemCreation({...item, id, quantity: rest, wanted: null}),
+        ]),
+      );
+      return id;
     },
 
   /** Down by so many places, or up if they are negative. */

@@ -70,6 +70,9 @@ export const lists = {
     unit: 'Unit',
     viewProduct: 'View product',
     viewRequest: 'View request',
+    each: 'Size of each',
+    ordered: 'You ordered {{packs}}',
+    orderRest: 'Order {{packs}} more',
   },
   reorder: {
     title: 'Reorder items',

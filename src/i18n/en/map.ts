@@ -10,8 +10,8 @@ export const map = {
     pinIsFar:
       'Your pin is {{distance}} from {{place}}. Directions lead to the pin.',
     moveTo: 'Move it to {{place}}',
-    centreIsFar:
-      'The map will show you at the centre of {{place}}, {{distance}} from {{city}}. If that’s the wrong place, add your city to the address or set your exact spot.',
+    onlyFar:
+      'The only match is far from {{city}}. Tap it if it’s yours, or add your city.',
   },
   pin: {
     set: 'Set a pin on the map',

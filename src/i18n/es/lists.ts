@@ -73,6 +73,9 @@ export const lists: typeof english = {
     unit: 'Unidad',
     viewProduct: 'Ver producto',
     viewRequest: 'Ver pedido',
+    each: 'Cada uno trae',
+    ordered: 'Pediste {{packs}}',
+    orderRest: 'Pedir {{packs}} más',
   },
   reorder: {
     title: 'Ordenar artículos',

@@ -13,8 +13,8 @@ export const map: typeof english = {
     pinIsFar:
       'La ubicación que marcaste está a {{distance}} de {{place}}. Las rutas llevan a la que marcaste.',
     moveTo: 'Moverla a {{place}}',
-    centreIsFar:
-      'El mapa te mostrará en el centro de {{place}}, a {{distance}} de {{city}}. Si no es ahí, agrega tu ciudad a la dirección o marca tu ubicación exacta.',
+    onlyFar:
+      'El único resultado queda lejos de {{city}}. Tócalo si es el tuyo o agrega tu ciudad.',
   },
   pin: {
     set: 'Marcar en el mapa',

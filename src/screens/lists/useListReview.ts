@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {v4 as randomId} from 'uuid';
 import type {ListWithItems} from '../../../models/lists/list';
 import {
-  editsAfterSending,
   reviewList,
   sentItemsOf,
   type ListOrder,
@@ -20,8 +19,7 @@ import {useNow} from '../../hooks/useNow';
 import {useSendRequest} from '../../hooks/useSendRequest';
 import {useRequestsOfItems} from '../../hooks/useSentItems';
 import {isOffline, reasonOf} from '../../services/failure.service';
-import {useListOffers} from './useItemNews';
-import {useUndoable} from './useUndoable';
+import {useFollowRequests, useListOffers} from './useItemNews';
 
 const noteSchema = quickOrderSchema.pick(['note']);
 
@@ -31,14 +29,14 @@ export function useListReview(view: ListWithItems, itemIds?: string[]) {
   const buyerId = useAccount().id;
   const now = useNow();
   const send = useSendRequest();
-  const {editItems} = useListEdits();
-  const edit = useUndoable();
+  const {followRequest} = useListEdits();
   const today = useListOffers(view);
   const loaded = bothLoaded(today, useRequestsOfItems(view.items));
   const [justSent, setJustSent] = useState<OrderRequest[]>([]);
   const [failures, setFailures] = useState<Partial<Record<string, Reason>>>({});
   const [sendingId, setSendingId] = useState<string | null>(null);
 
+  useFollowRequests(view, loaded.data?.[1]);
   const [offers = [], known = []] = loaded.data ?? [];
   const requests = [
     ...known,
@@ -58,7 +56,7 @@ export function useListReview(view: ListWithItems, itemIds?: string[]) {
     const request = await send(draft, {id: randomId(), note, listItemIds});
     if (request) {
       setJustSent(others => [...others, request]);
-      edit(() => editItems(view.list.id, editsAfterSending(items, request)));
+      followRequest(view.list.id, request);
     }
     return request !== null;
   }

@@ -6,6 +6,7 @@ import {
   locateAddress,
   optionsOf,
   SAME_CITY_KM,
+  surePlace,
 } from '../../../../models/geo/placeSearch';
 import {distanceKm, pointOf, type Point} from '../../../../models/geo/point';
 import type {Business} from '../../../../models/suppliers/business';
@@ -19,7 +20,6 @@ import {useFormat} from '../../../context/localeContext';
 import {useServices} from '../../../context/servicesContext';
 import type {Form} from '../../../hooks/useForm';
 import {usePlaceIndex} from '../../../hooks/usePlaceIndex';
-import {CentreNotice} from './CentreNotice';
 import {HereButton} from './HereButton';
 import {PinSheet} from './PinSheet';
 
@@ -28,8 +28,8 @@ export type TypedBusiness = Omit<Business, 'position' | 'category'> & {
   category: Business['category'] | '';
 };
 
-const theOnly = ([first, second]: Point[]) =>
-  first && !second ? pointOf(first) : null;
+/** By how many places the address may mean. */
+const HINTS = ['hint', 'onlyFar'] as const;
 
 /**
  * The position follows the address until there is a pin. Any position that
@@ -57,13 +57,16 @@ export function LocationFields({form}: {form: Form<TypedBusiness>}) {
 
   /** A namesake that was picked stays picked. */
   function centreFor(text: string) {
-    const places = locate(text);
-    return centre && places.includes(centre) ? position : theOnly(places);
+    const place =
+      centre && locate(text).includes(centre)
+        ? centre
+        : index && surePlace(index, text, city);
+    return place ? pointOf(place) : null;
   }
 
   // For an address that was there before its country's table was.
   useEffect(() => {
-    const point = !position && theOnly(named);
+    const point = !position && centreFor(address);
     if (point) {
       moveTo(point);
     }
@@ -79,7 +82,9 @@ export function LocationFields({form}: {form: Form<TypedBusiness>}) {
         hint={
           position
             ? undefined
-            : t(named.length > 1 ? 'map.address.which' : 'map.address.hint')
+            : t(`map.address.${HINTS[named.length] ?? 'which'}`, {
+                city: city.name,
+              })
         }
         error={field.error ?? form.field('position').error}
         autoComplete="street-address"
@@ -89,10 +94,16 @@ export function LocationFields({form}: {form: Form<TypedBusiness>}) {
           form.set({address: text, position: pin ?? centreFor(text)})
         }
       />
-      {index && !position && named.length > 1 && (
+      {index && !position && named.length > 0 && (
         <PlaceOptions places={optionsOf(index, named)} onPick={moveTo} />
       )}
-      {centre && <CentreNotice centre={centre} />}
+      {centre && (
+        <Notice
+          text={t('map.address.centreOnly', {
+            place: [centre.name, centre.region].filter(Boolean).join(', '),
+          })}
+        />
+      )}
       {pin && !elsewhere && (
         <Notice tone="success" text={t('map.address.pinned')} />
       )}

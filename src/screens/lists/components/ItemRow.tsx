@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {ItemEdit, ListItem} from '../../../../models/lists/list';
 import type {Shortage} from '../../../../models/lists/prices';
+import type {Mismatch} from '../../../../models/lists/review';
 import {itemTotal} from '../../../../models/lists/totals';
+import type {Decimal} from '../../../../models/money/decimal';
 import type {RequestStatus} from '../../../../models/requests/request';
 import {Badge} from '../../../components/Badge';
 import {Column} from '../../../components/layout';
@@ -21,10 +23,11 @@ export interface ItemActions {
   edit(edit: ItemEdit): void;
   open(item: ListItem, atPrice: boolean): void;
   remove(item: ListItem): void;
+  orderRest(item: ListItem, rest: Decimal): void;
   reorder(): void;
 }
 
-interface Props {
+interface Props extends Partial<Mismatch> {
   item: ListItem;
   currency: string;
   status: RequestStatus | undefined;
@@ -40,6 +43,8 @@ export const ItemRow = memo(function Item({
   status,
   shortage,
   today,
+  ordered,
+  rest,
   actions,
 }: Props) {
   const {t} = useTranslation();
@@ -89,6 +94,14 @@ export const ItemRow = memo(function Item({
             </Txt>
           ))}
           {status && <StatusBadge status={status} />}
+          {!!ordered && (
+            <Badge
+              tone="warning"
+              label={t('lists.item.ordered', {
+                packs: format.number(String(ordered)),
+              })}
+            />
+          )}
           {shortage && (
             <Badge tone="danger" label={t(`lists.why.${shortage}`)} />
           )}
@@ -105,7 +118,7 @@ export const ItemRow = memo(function Item({
             <Tappable
               aria-label={`${t('lists.item.correctPrice')}: ${label}`}
               onPress={() => actions.open(item, true)}
-              style={styles.paid}>
+              style={styles.link}>
               <Txt kind="badge" color="primary">
                 {t('lists.item.correctPrice')}
               </Txt>
@@ -115,6 +128,15 @@ export const ItemRow = memo(function Item({
               item={item}
               onChange={changes => actions.edit({id, ...changes})}
             />
+          )}
+          {!bought && !!rest && (
+            <Tappable
+              onPress={() => actions.orderRest(item, rest)}
+              style={styles.link}>
+              <Txt kind="badge" color="primary">
+                {t('lists.item.orderRest', {packs: format.number(rest)})}
+              </Txt>
+            </Tappable>
           )}
         </Column>
       </RowCard>
@@ -137,5 +159,5 @@ const styles = StyleSheet.create({
     paddingLeft: 6,
     paddingRight: 14,
   },
-  paid: {justifyContent: 'center'},
+  link: {justifyContent: 'center'},
 });

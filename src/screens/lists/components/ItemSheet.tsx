@@ -103,7 +103,11 @@ export function ItemSheet({
         <TextField
           {...form.field('packSize')}
           grow
-          label={t('lists.item.wanted')}
+          label={t(
+            link || (form.valid ?? item).quantity === '1'
+              ? 'lists.item.wanted'
+              : 'lists.item.each',
+          )}
           placeholder={t('common.optional')}
           inputMode="decimal"
         />

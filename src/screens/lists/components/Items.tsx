@@ -11,6 +11,8 @@ import {Column} from '../../../components/layout';
 import {useFormat} from '../../../context/localeContext';
 import {themedStyles} from '../../../context/lookContext';
 import type {ListView} from '../../../features/lists/listViews';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useAttempt} from '../../../hooks/useAttempt';
 import {useListEdits} from '../../../hooks/useLists';
 import {GUTTER} from '../../../theme/theme';
 import {moveText} from '../listText';
@@ -28,7 +30,9 @@ export function Items({view, onReorder}: {view: ListView; onReorder(): void}) {
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const {navigate} = useAppNavigation();
   const edits = useListEdits();
+  const attempt = useAttempt();
   const undoable = useUndoable();
   const {
     id: listId,
@@ -36,7 +40,7 @@ export function Items({view, onReorder}: {view: ListView; onReorder(): void}) {
     list: {currency},
   } = view;
   const openPaste = useOpenPaste(listId);
-  const {sent, shortages, moves} = useItemNews(view);
+  const {sent, mismatches, shortages, moves} = useItemNews(view);
   const [barHeight, setBarHeight] = useState(0);
   const [sheet, setSheet] = useState<{id: string; atPrice: boolean} | null>(
     null,
@@ -61,9 +65,18 @@ export function Items({view, onReorder}: {view: ListView; onReorder(): void}) {
           () => edits.deleteItems(listId, [id]),
           t('lists.deleted', {name: label}),
         ),
+      orderRest(item, rest) {
+        async function review() {
+          navigate('ListReview', {
+            listId,
+            itemIds: [edits.splitItem(item, rest)],
+          });
+        }
+        attempt(review());
+      },
       reorder: onReorder,
     }),
-    [t, edits, undoable, listId, onReorder],
+    [t, edits, undoable, attempt, navigate, listId, onReorder],
   );
 
   function row({item}: {item: ListItem}) {
@@ -71,6 +84,7 @@ export function Items({view, onReorder}: {view: ListView; onReorder(): void}) {
     return (
       <ItemRow
         {...{item, currency, actions}}
+        {...mismatches[item.id]}
         status={sent[item.id]?.status}
         shortage={shortages[item.id]}
         today={move && moveText(move, currency, t, format)}

@@ -26,7 +26,9 @@ export function PastedRow({line: {text, item, flaw}, chosen, onChoose}: Props) {
     );
   }
   const times = item.quantity !== '1' && `× ${format.number(item.quantity)}`;
-  const amount = item.wanted ? format.amount(item.wanted) : times;
+  const amount = [item.wanted && format.amount(item.wanted), times]
+    .filter(Boolean)
+    .join(' ');
   return (
     <RowCard>
       <Tick label={item.label} ticked={chosen} onChange={onChoose} />
