@@ -1,7 +1,7 @@
 import {legacyHookDecode} from '@exodus/bytes/encoding.js';
 import {chardet} from 'jschardet';
 import Papa from 'papaparse';
-import {findHeader} from '../../models/priceLists/columns';
+import {findHeader} from '../../models/priceLists/header';
 import {HEADER_SEARCH_ROWS, MAX_ROWS} from '../../models/priceLists/limits';
 import type {TableRow} from '../../models/priceLists/table';
 import {Refusal} from '../../models/refusal';

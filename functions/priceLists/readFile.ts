@@ -1,17 +1,14 @@
 import {compile} from 'html-to-text';
-import {
-  findHeader,
-  hasNameAndPrice,
-  suggestColumns,
-} from '../../models/priceLists/columns';
+import {hasNameAndPrice, suggestColumns} from '../../models/priceLists/columns';
 import {MAX_CHARACTERS, MAX_ROWS} from '../../models/priceLists/limits';
-import {oneLine, type Cell, type Table} from '../../models/priceLists/table';
+import {type Cell, type Table} from '../../models/priceLists/table';
 import {Refusal} from '../../models/refusal';
 import type {Caller} from '../core/area';
 import type {Server} from '../core/server';
 import {readCsv} from './readCsv';
 import {readXlsx} from './readXlsx';
-import {CATALOG_SHEET, type Sheet} from './sheet';
+import {CATALOG_SHEET} from './sheet';
+import {tablesOf} from './sheetTables';
 
 const HTML =
   /<\/[a-z][a-z0-9]*>|<(p|br|hr|li|div|img|meta)\b[^<>]*>|&([a-z]{2,8}|#x?[0-9a-f]+);/i;
@@ -53,17 +50,6 @@ function readSheets(bytes: Buffer) {
   return start.startsWith('PK\x03\x04') ? readXlsx(bytes) : readCsv(bytes);
 }
 
-function tableOf({name, rows}: Sheet): Table | [] {
-  const {header} = findHeader(rows);
-  return header
-    ? {
-        name,
-        headers: header.cells.map(oneLine),
-        rows: rows.slice(rows.indexOf(header) + 1),
-      }
-    : [];
-}
-
 function checkSize(tables: Table[]) {
   if (tables.some(({rows}) => rows.length > MAX_ROWS)) {
     throw new Refusal('priceLists.refusals.tooManyRows', {max: MAX_ROWS});
@@ -84,10 +70,7 @@ const withoutHtml = (table: Table): Table =>
     ? table
     : {
         ...table,
-        rows: table.rows.map(({number, cells}) => ({
-          number,
-          cells: cells.map(plain),
-        })),
+        rows: table.rows.map(row => ({...row, cells: row.cells.map(plain)})),
       };
 
 const isPriceList = ({headers}: Table) =>
@@ -99,7 +82,7 @@ export async function readTables(bytes: Buffer): Promise<[Table, ...Table[]]> {
   if (sheets.every(({rows}) => rows.length === 0)) {
     throw new Refusal('priceLists.refusals.emptyFile');
   }
-  const tables = sheets.flatMap(tableOf);
+  const tables = sheets.flatMap(tablesOf);
   checkSize(tables);
   const [first, ...others] = tables
     .filter(({rows}) => rows.length > 0)

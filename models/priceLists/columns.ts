@@ -1,7 +1,10 @@
+import {unique} from '../collections';
+import {unitNamed} from '../products/pack';
 import {foldText} from '../text';
 import {currenciesInHeader, isCurrencySign} from './currencySigns';
-import {HEADER_SEARCH_ROWS} from './limits';
-import type {TableRow} from './table';
+import {holdsMoney} from './numbers';
+import {isBulkUnit, isSmallUnit, namesCase} from './packs';
+import {oneLine, type TableRow} from './table';
 
 /** In the order in which they get to pick a column. */
 export const FIELDS = [
@@ -46,10 +49,9 @@ const HEADERS: Record<Field, RegExp[]> = {
   price: [
     /^(precios?|prec|pr?|valor) ?(de )?(venta|vta)|^(selling|retail|regular|variant) ?price|^(pvp|p v p)\b|^precio (al )?(publico|normal|regular|final)/,
     new RegExp(`^${PRICE}( [a-z]{1,3}| ?1)?$`),
-    new RegExp(`^${PRICE} (con (iva|igv)|tax incl)`),
-    new RegExp(`^${PRICE}(?!.*(oferta|promo|rebaj))`),
+    new RegExp(`^${PRICE}`),
     new RegExp(`(^|^unit|^list| )${PRICE}\\b`),
-    /^(p ?u|p ?unit\w*|(valor|vr|vlr) unit\w*|valor|venta|importe|monto|(al )?(detal|mayor))( [a-z]{1,3})?$/,
+    /^(p ?u|p ?unit\w*|(valor|vr|vlr) unit\w*|valor|venta|importe|monto|bruto|con i(va|gv)|(al )?(detal|mayor))( [a-z]{1,3})?$/,
   ],
   code: [
     /^(variant |codigo )?sku$/,
@@ -94,38 +96,116 @@ const wordsOf = (header: string) =>
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 
-/** A header such as "USD" or "Bs." is a price too, and the supplier's own currency wins. */
-function priceRank(header: string, rank: number, currency: string) {
-  if (NOT_A_SELLING_PRICE.test(foldText(header).replace(/\[.*?\]/g, ''))) {
-    return Infinity;
-  }
-  const found = isCurrencySign(header) ? HEADERS.price.length : rank;
-  return currenciesInHeader(header)?.includes(currency) ? found - 0.5 : found;
-}
+const TAX = '(iva|igv|itbis|impuestos?|tax|vat)';
+const UNTAXED = new RegExp(
+  `(\\b(sin|s/|mas|no inc\\w*|ex\\w*|before)|\\+)\\W*${TAX}(?! inc)|${TAX} (ex|no)|\\bneto?\\b|^valor (de )?(v|unit)`,
+);
+const TAXED = new RegExp(
+  `\\b(con|c/|inc\\w*|with)\\W*${TAX}|${TAX} inc|bruto|gross`,
+);
+/** The rank of any header that starts with "Precio". */
+const ANY_PRICE = 2;
 
-function rankOf(field: Field, header: string, currency: string) {
+/** Lower is surer. A header such as "USD" or "Bs." is a price too. */
+function rankOf(field: Field, header: string) {
+  if (field === 'price') {
+    const text = foldText(header.slice(0, LONGEST_HEADER));
+    if (NOT_A_SELLING_PRICE.test(text.replace(/\[.*?\]/g, ''))) {
+      return Infinity;
+    }
+    if (isCurrencySign(text.replace(/\bref\b|[()]/g, ''))) {
+      return 1.25;
+    }
+  }
   const words = wordsOf(header);
   const index = HEADERS[field].findIndex(pattern => pattern.test(words));
-  const rank = index < 0 ? Infinity : index;
-  return field === 'price'
-    ? priceRank(header.slice(0, LONGEST_HEADER), rank, currency)
-    : rank;
+  return index < 0 ? Infinity : index;
 }
 
-/** `currency` is the one that the supplier prices in. */
-export function suggestColumns(headers: string[], currency = '') {
+export const isHeaderOf = (field: Field, text: string) =>
+  rankOf(field, text) < Infinity;
+
+/** The best price is the usual one for a single product, with tax, in the supplier's currency. */
+function priceRanks(headers: string[], currency: string) {
+  const codesIn = (header: string) => currenciesInHeader(header, currency);
+  const hasOwn = headers.some(
+    header =>
+      isHeaderOf('price', header) && codesIn(header)?.includes(currency),
+  );
+  return headers.map(foldText).map(header => {
+    const codes = codesIn(header);
+    let rank = rankOf('price', header) - (codes?.[0] === currency ? 1.5 : 0);
+    if (UNTAXED.test(header)) {
+      rank = Math.max(rank, ANY_PRICE) + 0.5;
+    } else if (TAXED.test(header)) {
+      rank -= 4;
+    }
+    const isForeign = hasOwn && codes?.includes(currency) === false;
+    const isSpecial = namesCase(header) || /oferta|promo|rebaj/.test(header);
+    return rank + (isSpecial ? 10 : 0) + (isForeign ? 20 : 0);
+  });
+}
+
+/** A "Cantidad" beside the unit, which is the stock in some lists and the pack size in others. */
+export const quantityColumn = (headers: string[], {unit, packSize}: Columns) =>
+  unit === undefined || packSize !== undefined
+    ? undefined
+    : [unit - 1, unit + 1].find(index =>
+        /^(cantidad|cant|quantity|qty)$/.test(wordsOf(headers[index] ?? '')),
+      );
+
+/** `currency` is the one that the supplier prices in. `rows` settle what a header leaves open. */
+export function suggestColumns(
+  written: string[],
+  currency = '',
+  rows: TableRow[] = [],
+) {
+  const valuesAt = (index = -1) =>
+    rows.map(({cells}) => oneLine(cells[index] ?? ''));
+  const headers = written
+    .map((header, index) => {
+      const words = wordsOf(header);
+      // A "Ref" that follows the name and holds cents is Venezuela's dollar price, not a code.
+      if (
+        /^ref\b/.test(words) &&
+        written.slice(0, index).some(each => isHeaderOf('name', each)) &&
+        holdsMoney(valuesAt(index))
+      ) {
+        return `precio ${header}`;
+      }
+      // With nothing to multiply by, the "Total" of a price and its tax is the taxed price.
+      return /^(iva|igv|tax|vat)\b/i.test(written[index - 1] ?? '') &&
+        isHeaderOf('price', written[index - 2] ?? '') &&
+        !written.some(each => isHeaderOf('stock', each))
+        ? header.replace(/total/i, 'precio con iva')
+        : header;
+    })
+    .map(header => header.slice(0, LONGEST_HEADER));
+  const prices = priceRanks(headers, currency);
   const columns: Columns = {};
   const free = new Map([...headers.entries()].filter(([, header]) => header));
   for (const field of FIELDS) {
     let best = Infinity;
     for (const [index, header] of free) {
-      const rank = rankOf(field, header, currency);
+      const rank =
+        field === 'price' ? (prices[index] ?? best) : rankOf(field, header);
       if (rank < best) {
         best = rank;
         columns[field] = index;
       }
     }
     free.delete(columns[field] ?? -1);
+  }
+
+  const quantity = quantityColumn(headers, columns);
+  if (quantity !== undefined) {
+    const units = unique(valuesAt(columns.unit)).map(unitNamed);
+    if (units.some(isSmallUnit)) {
+      return withColumn(columns, 'packSize', quantity);
+    }
+    if (units.some(isBulkUnit) && columns.stock === quantity) {
+      delete columns.stock;
+    }
   }
   return columns;
 }
@@ -158,27 +238,6 @@ export function variantColumns(headers: string[], {variant}: Columns) {
       /^((url )?handle|identificador de url)$/.test(each),
     ),
   };
-}
-
-/** Zero for a row that can't be the header. One known column will do: the supplier picks the other. */
-function headerScore({cells}: TableRow) {
-  const filled = cells.filter(cell => cell !== '').map(String);
-  const columns = filled.length < 2 ? {} : suggestColumns(filled);
-  const known = Object.keys(columns).length;
-  if (hasNameAndPrice(columns)) {
-    return FIELDS.length + known;
-  }
-  const isAllWords = filled.every(cell => !/\d[.,]?\d|^\d+$/.test(cell));
-  return isAllWords && (columns.name ?? columns.price) !== undefined
-    ? known
-    : 0;
-}
-
-/** The row that reads most like a header, under any titles. */
-export function findHeader(rows: TableRow[]) {
-  const scores = rows.slice(0, HEADER_SEARCH_ROWS).map(headerScore);
-  const score = Math.max(0, ...scores);
-  return {score, header: score > 0 ? rows[scores.indexOf(score)] : undefined};
 }
 
 /** The same for next week's file, so that a choice of columns can be remembered. */

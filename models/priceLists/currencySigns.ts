@@ -57,11 +57,27 @@ export const commonCurrencies = (mentions: (string[] | null | undefined)[]) =>
     null,
   );
 
-/** As in "Precio (Bs.)". */
-export function currenciesInHeader(header: string) {
+/** The mention nearer to the price decides, and the further one tells which "$" it is. */
+export function narrowed(near?: string[] | null, far?: string[] | null) {
+  const both = commonCurrencies([far, near]);
+  return both?.length ? both : (near ?? null);
+}
+
+/**
+ * As in "Precio (Bs.)". "s/ IVA" is no sol. "Ref" is dollars in Venezuela,
+ * but only a reference price to a supplier whose `own` currency is another.
+ */
+export function currenciesInHeader(header: string, own = 'USD') {
   const words = foldText(header)
-    .replace(/\[.{5,}\]|precios?|prices?|pvp/g, ' ')
-    .split(/[\s()[\]_:,-]+/);
-  const codes = commonCurrencies(words.map(word => MEANINGS.get(signOf(word))));
+    .replace(
+      /\[.{5,}\]|precios?|prices?|pvp|\bs\/ ?i(va|gv|mp)(?! inc)|\/(?=[a-z]{2})/g,
+      ' ',
+    )
+    .split(/[\s()[\]_:,-]+/)
+    .map(signOf);
+  const codes = commonCurrencies(words.map(word => MEANINGS.get(word)));
+  if (!codes && words.includes('ref') && /USD|VES/.test(own)) {
+    return ['USD'];
+  }
   return codes?.length ? codes : null;
 }

@@ -3,7 +3,6 @@ import Big from 'big.js';
 import {roundMoney, type Decimal} from '../money/decimal';
 import type {DecimalSign} from '../money/format';
 import type {Category} from '../products/category';
-import type {Amount} from '../products/pack';
 import {
   MAX_CODE,
   MAX_DESCRIPTION,
@@ -12,15 +11,15 @@ import {
   STOCK_RANGE,
 } from '../products/product';
 import type {Field} from './columns';
-import {commonCurrencies, currenciesNamed} from './currencySigns';
+import {commonCurrencies, currenciesNamed, narrowed} from './currencySigns';
 import {readFigure, readMoney} from './numbers';
-import {readPack} from './packs';
 import {remarkOn, type Note, type Problem, type Remark} from './remarks';
+import {readPack, type PriceBasis, type RowPack} from './rowPack';
 import {oneLine, type Cell} from './table';
 import {categoryNamed, yesOrNo} from './words';
 
 /** What is empty or undefined, the file doesn't say. */
-export interface Item {
+export interface Item extends RowPack {
   row: number;
   name: string;
   code: string;
@@ -30,8 +29,6 @@ export interface Item {
   stock?: number;
   category?: Category;
   description: string;
-  pack?: Amount;
-  likelyPack: Amount | null;
   hidden: boolean;
 }
 
@@ -39,8 +36,9 @@ export type RowCells = Record<Field, Cell> & {row: number; name: string};
 
 export interface ColumnFacts {
   signs: Record<'price' | 'stock' | 'packSize', DecimalSign>;
-  /** Named by the price column's header. */
-  currencies: string[] | null;
+  /** Named by the price column's header, or by a title. */
+  currencies?: string[] | null;
+  basis: PriceBasis;
 }
 
 type TakeNote = (cause: Note, value?: Cell) => void;
@@ -68,8 +66,10 @@ function readPrice(cells: RowCells, facts: ColumnFacts, note: TakeNote) {
   if (named === null) {
     return remarkOn(cells, 'currencyUnknown', cells.currency);
   }
-  const currencies =
-    commonCurrencies([named, money.currencies]) ?? facts.currencies;
+  const currencies = narrowed(
+    commonCurrencies([named, money.currencies]),
+    facts.currencies,
+  );
   if (currencies?.length === 0) {
     return remarkOn(
       cells,
@@ -151,15 +151,21 @@ export function readItem(
     stock: readStock(cells.stock, facts.signs.stock, note),
     category: categoryNamed(brief(cells.category)),
     description: readDescription(cells.description, note),
-    ...readPack({
-      name,
-      size: size?.marks.length === 0 ? size.value : undefined,
-      sizeText: brief(cells.packSize),
-      unitText: brief(cells.unit),
-    }),
+    ...readPack(
+      {
+        name,
+        size: size?.marks.length === 0 ? size.value : undefined,
+        sizeText: brief(cells.packSize),
+        unitText: brief(cells.unit),
+      },
+      facts.basis,
+    ),
     hidden:
       brief(cells.published) === '0' ||
       yesOrNo(brief(cells.published)) === false,
   };
+  if (item.soldBy === 'unclear') {
+    note('packUnclear', cells.unit || cells.packSize);
+  }
   return {item, notes};
 }

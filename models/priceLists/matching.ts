@@ -54,12 +54,13 @@ function pairing(items: Item[], catalog: Product[]) {
   return {rows, products, matches, pairBy};
 }
 
-/** Finds each row's product: by code, else by name. No product gets two rows. */
+/** Finds each row's product: by code and name, else by either. No product gets two rows. */
 export function matchItems(items: Item[], catalog: Product[]) {
   const {rows, products, matches, pairBy} = pairing(items, catalog);
   const problems: Remark<Problem>[] = [];
   const twins = groupBy([...rows], row => row.identity);
   const everyRow = [...rows];
+  const knownNames = new Set([...products].map(product => product.name));
 
   // A catalog may hold twins already, and its export must still match.
   pairBy(
@@ -103,15 +104,20 @@ export function matchItems(items: Item[], catalog: Product[]) {
     pairBy(({code, name}) => `${code}\n${name}`);
     // Excel drops the zeros of 00213 when it opens a CSV.
     pairBy(({code, name}) => `${code.replace(/^0+/, '')}\n${name}`);
-    pairBy(({code}) => (isRepeated(code) ? '' : code));
     pairBy(({name, pack}) => `${name}\n${pack}`);
     pairBy(({name}) => name);
+    // Lists get renumbered, so a code alone never gives a product another's name.
+    pairBy(({code, name, source}) =>
+      isRepeated(code) || ('row' in source && knownNames.has(name)) ? '' : code,
+    );
   }
 
   const spareByName = groupBy([...products], product => product.name);
-  const spareCodes = new Set([...products].map(product => product.code));
+  const spareByCode = groupBy([...products], product => product.code);
   const mayBeKnown = ({code, name, pack, source}: Keyed<Item>) =>
-    (code !== '' && !isRepeated(code) && spareCodes.has(code)) ||
+    (code !== '' &&
+      !isRepeated(code) &&
+      (spareByCode.get(code)?.length ?? 0) > (spareByName.has(name) ? 0 : 1)) ||
     spareByName
       .get(name)
       ?.some(

@@ -38,6 +38,9 @@ export function readDigits(digits: string, decimalSign: DecimalSign) {
   return value === undefined ? null : Big(value);
 }
 
+export const priceReadWith = (digits: string, decimalSign: DecimalSign) =>
+  readDigits(digits, decimalSign)?.round(2).toFixed() ?? null;
+
 export function readFigure(cell: Cell, decimalSign: DecimalSign) {
   if (typeof cell === 'number' || SCIENTIFIC.test(cell)) {
     return {
@@ -71,16 +74,32 @@ function signShownBy(digits: string): DecimalSign | null {
   return /^\.{2,}$|^\.*,$/.test(signs) ? ',' : '.';
 }
 
-/** The decimal sign that a column's values agree on, and one value that depends on it. */
-export function surveyColumn(cells: Cell[]) {
+/** Mostly amounts, some with cents, which a column of codes is not. */
+export function holdsMoney(texts: string[]) {
+  const figures = texts.filter(text => /\d/.test(text));
+  const amounts = figures.filter(
+    text => !/^0\d/.test(text) && readMoney(text, '.'),
+  );
+  return (
+    amounts.length > figures.length / 2 &&
+    amounts.some(text => /[.,](\d\d?|\d{4,})\D*$/.test(text))
+  );
+}
+
+/**
+ * A column's decimal sign, and one value that depends on it. The values that
+ * show their sign overrule the `usual` one, unless they are the odd few.
+ */
+export function surveyColumn(cells: Cell[], usual: DecimalSign) {
   const figures = cells.flatMap(cell =>
     typeof cell === 'string' ? splitFigure(cell).digits : [],
   );
-  const [sign, rival] = new Set(
-    figures.flatMap(digits => signShownBy(digits) ?? []),
-  );
-  return {
-    settled: rival ? undefined : sign,
-    twoWays: figures.find(digits => READS_TWO_WAYS.test(digits)),
-  };
+  const shown = figures.flatMap(digits => signShownBy(digits) ?? []);
+  const open = figures.filter(digits => READS_TWO_WAYS.test(digits));
+  const [example] = open;
+  const other = shown.find(sign => sign !== usual) ?? usual;
+  // Three decimals are rare, so a tie doesn't prove them.
+  const needed = open.length + Number(example?.includes(other) ?? 0);
+  const sign = !shown.includes(usual) && shown.length >= needed ? other : usual;
+  return {sign, example, isDisputed: sign !== other};
 }

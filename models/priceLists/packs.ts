@@ -4,21 +4,41 @@ import {PACK_PLACES, PACK_RANGE} from '../products/product';
 import {foldText} from '../text';
 import {readDigits} from './numbers';
 
-// "5 kg", "1/2 kg", "1 1/2 kg" or "6 x 1,5 L".
+// "5 kg", "1/2 kg", "1 1/2 kg" or "6 x 1,5 L". "4/8 lb" is a case, not a fraction.
 const AMOUNT =
-  /(?:(\d+) ?x ?)?(?:(?:(\d) )?(\d)\/([248])|(\d*[.,]?\d+)) ?([a-z]+)/g;
+  /(?:(\d+) ?x ?)?(?:(?:(\d) )?(1|3(?=\/4))\/([248])|(\d*[.,]?\d+)) ?([a-z]+)/g;
 
-// Beside an amount, these leave open how much the price buys: "1 kg x 20", "2-3 kg".
+// Beside an amount (#), these leave open how much the price buys: "1 kg x 20", "1 kg (20)", "2-3 kg".
 const COUNT_OR_RANGE =
-  /(^|[^a-z])x ?\d|\d ?x($|[^a-z])|\b(caja|bulto|fardo|paca|pack|paquete|display|case|box)( de| of)? ?\d|\d[ -]?(pack|pk|botellas|latas|bolsas|sobres|paquetes|bottles|cans|bags)\b|six ?pack|docena|dozen|\d ?[-/+] ?#|\d a #|[\d.,]#|\b[a-wyz]#/;
+  /(^|[^a-z])(x|c\/) ?\d|\d ?x($|[^a-z])|\(\d+\)|#.*\b[1-9]\d{0,2}[).]?$|\d[ -]?(pack|pk|botellas|latas|bolsas|sobres|paq|paquetes|bottles|cans|bags|ct)\b|paquete( de)? ?\d|six ?pack|docena|dozen|\d ?[-/+] ?#|\d a #|[\d.,]#|\b[a-wyz]#/;
 
 /** A brand and phone networks, which only look like amounts. */
 const LOOKALIKES = /^(3m|[345]g)$/;
 
-const CASE =
-  /^(caja|cja|cj|bulto|bto|fardo|paca|pack|display|case|box|carton|doc|doz|dz)/;
+const CASE_WORD =
+  '\\b(cajas?|cja?|bultos?|bto|fardo|paca|plancha|pack|display|case|cs|box|carton|doc|doz|dz)(?![a-z])';
+/** But "caja 250 g" says what the box holds. */
+const CASE = new RegExp(`${CASE_WORD}(?!( de| of| x)? ?#)`);
+const COUNTED_CASE = new RegExp(`${CASE_WORD}( de| of)? ?\\d`);
 
-function packOf(size: Big | null | undefined, unit: Unit): Amount | null {
+export const namesCase = (text: string) =>
+  [CASE, COUNT_OR_RANGE].some(pattern => pattern.test(foldText(text)));
+
+/** As in "20 x 1 kg". */
+export const isMultiple = (text: string) => /\d ?[x×*] ?\d/i.test(text);
+
+/** Goods are priced by these. */
+export const isBulkUnit = (unit?: Unit | null) =>
+  /^(kg|lb|l|m)$/.test(`${unit}`);
+
+/** These only measure what a pack holds. */
+export const isSmallUnit = (unit?: Unit | null) =>
+  unit === 'g' || unit === 'ml';
+
+export function packOf(
+  size: Big | null | undefined,
+  unit: Unit,
+): Amount | null {
   return size?.gte(PACK_RANGE.min) && size.lte(PACK_RANGE.max)
     ? {size: size.round(PACK_PLACES).toFixed(), unit}
     : null;
@@ -50,41 +70,11 @@ export function packIn(text: string) {
       packs.push(packOf(size?.times(count), unit));
       return '#';
     });
-  return packs.length === 1 && !COUNT_OR_RANGE.test(rest)
-    ? (packs[0] ?? null)
-    : null;
-}
-
-interface PackCells {
-  name: string;
-  /** The pack size cell, if it is a bare number. */
-  size: Big | undefined;
-  sizeText: string;
-  unitText: string;
-}
-
-/**
- * `pack` is what the pack columns state. `likelyPack` is read from the name,
- * and so never overrules a pack that the supplier set by hand.
- */
-export function readPack({name, size, sizeText, unitText}: PackCells) {
-  const unit = unitNamed(unitText || sizeText);
-  const stated =
-    size && unit ? packOf(size, unit) : (packIn(sizeText) ?? packIn(unitText));
-  if (stated) {
-    return {pack: stated, likelyPack: stated};
-  }
-  const named = packIn(name);
-  if (named || /\d/.test(sizeText)) {
-    // "Harina 1 kg" sold by the case holds an unknown number of kilos.
-    const isCase =
-      [unitText, sizeText].some(text => CASE.test(foldText(text))) ||
-      size?.gt(1) ||
-      COUNT_OR_RANGE.test(foldText(`${sizeText} ${unitText}`));
-    return {likelyPack: isCase ? null : named};
-  }
-  const one = unit && {size: '1', unit};
-  return one && unit !== 'piece'
-    ? {pack: one, likelyPack: one}
-    : {likelyPack: one};
+  const [pack = null] = packs;
+  const isOpen =
+    COUNT_OR_RANGE.test(rest) ||
+    (isMultiple(text) || pack?.unit === 'piece' ? COUNTED_CASE : CASE).test(
+      rest,
+    );
+  return packs.length === 1 && !isOpen ? pack : null;
 }

@@ -2,11 +2,12 @@ import Big from 'big.js';
 import {changedFields} from '../collections';
 import {changeOf, type Values} from '../products/bulk';
 import type {Category} from '../products/category';
-import {samePack} from '../products/pack';
+import {samePack, unitNamed} from '../products/pack';
 import type {Product} from '../products/product';
+import {foldText} from '../text';
 import type {Item} from './item';
 import {matchItems} from './matching';
-import {packIn} from './packs';
+import {namesCase, packIn} from './packs';
 import type {Reading} from './readTable';
 import type {Remark} from './remarks';
 import type {AddedProduct} from './schemas';
@@ -48,6 +49,24 @@ const newerText = (known: string, text: string) =>
     ? known
     : text;
 
+const timesApart = (a: string, b: string) =>
+  Math.max(Number(a) / Number(b), Number(b) / Number(a));
+
+/** A price that moves this much, beside a unit, is likely for another amount. */
+const REPACKED_FACTOR = 1.5;
+
+/** Whether a row that gives a unit but no amount rules out the product's pack. */
+function isRepacked({soldBy, price}: Item, product: Product, currency: string) {
+  const {pack, name} = product;
+  return (
+    ((soldBy === 'piece' || soldBy === 'case') &&
+      (pack?.size === '1' || samePack(pack, packIn(name)))) ||
+    (soldBy &&
+      currency === product.currency &&
+      timesApart(price, product.price) >= REPACKED_FACTOR)
+  );
+}
+
 function changesOf(
   item: Item,
   product: Product,
@@ -56,7 +75,16 @@ function changesOf(
   const name = newerText(product.name, item.name);
   const namesNewPack =
     name !== product.name && !samePack(packIn(name), packIn(product.name));
-  const pack = item.pack ?? (namesNewPack ? item.likelyPack : product.pack);
+  const newCurrency = currencyOf(
+    item,
+    forAll ? currency : product.currency,
+    currency,
+  );
+  const pack =
+    item.pack ??
+    (namesNewPack || isRepacked(item, product, newCurrency)
+      ? item.likelyPack
+      : product.pack);
   const lostItsZeros = item.code === product.code.replace(/^0+/, '');
   return changedFields<Values>(product, {
     name,
@@ -65,15 +93,27 @@ function changesOf(
     category: item.category ?? product.category,
     pack: samePack(pack, product.pack) ? product.pack : pack,
     price: Big(item.price).eq(product.price) ? product.price : item.price,
-    currency: currencyOf(item, forAll ? currency : product.currency, currency),
+    currency: newCurrency,
     stock: item.stock ?? product.stock,
   });
 }
 
-export function isSuspect({product, to}: Match) {
-  const ratio = Number(to.price ?? product.price) / Number(product.price);
-  return 'currency' in to || Math.max(ratio, 1 / ratio) >= SUSPECT_FACTOR;
-}
+/** Without amounts, packaging and joining words, which unrelated products share. */
+const tellingWords = (name: string) =>
+  foldText(name)
+    .split(/[^a-z]+/)
+    .filter(
+      word =>
+        !/^(.?|del?|en|el|la|con|sin|para|of|the|and|with)$/.test(word) &&
+        !unitNamed(word) &&
+        !namesCase(word),
+    );
+
+export const isSuspect = ({product: {name, price}, to}: Match) =>
+  'currency' in to ||
+  timesApart(to.price ?? price, price) >= SUSPECT_FACTOR ||
+  (to.name !== undefined &&
+    !tellingWords(to.name).some(word => tellingWords(name).includes(word)));
 
 const inRowOrder = (remarks: Remark[]) => remarks.sort((a, b) => a.row - b.row);
 const isChanged = ({to}: Match) => Object.keys(to).length > 0;

@@ -1,18 +1,18 @@
 import type {DecimalSign} from '../money/format';
 import {FIELDS, variantColumns, type Columns, type Field} from './columns';
-import {currenciesInHeader} from './currencySigns';
 import {readItem, type Item, type RowCells} from './item';
 import {surveyColumn} from './numbers';
 import {remarkOn, type Note, type Problem, type Remark} from './remarks';
+import {priceBasis} from './rowPack';
+import {sectionsOf} from './sections';
 import {oneLine, type Cell, type Table, type TableRow} from './table';
-import {isTotalLabel} from './words';
 
 export interface Reading {
   items: Item[];
   problems: Remark<Problem>[];
   notes: Remark<Note>[];
   /** A price such as "2.500", and the decimal sign that it was read with. */
-  twoWays: {example: string; sign: DecimalSign} | null;
+  twoWays: {example: string; sign: DecimalSign; isDisputed: boolean} | null;
 }
 
 export interface Signs {
@@ -67,63 +67,66 @@ function spillFinder({headers, rows}: Table, {price = -1}: Columns) {
       /^\D*\d+,\d/.test(cells.slice(price, price + 2).join()));
 }
 
+/** A product that only sounds like a total has a code or a unit. */
+const isTotal = ({totalAt}: TableRow, cells: RowCells, {name}: Columns) =>
+  totalAt !== undefined &&
+  (!cells.name ||
+    (totalAt === name && !(cells.code || cells.unit || cells.packSize)));
+
+/** `currency` is the one that the supplier prices in. */
 export function readTable(
   table: Table,
-  columns: Columns,
-  signs: Signs,
+  chosen: Columns,
+  answers: Signs,
+  currency?: string,
 ): Reading {
-  const {headers, rows} = table;
-  const survey = (field: Field) =>
-    surveyColumn(rows.flatMap(({cells}) => cells[columns[field] ?? -1] ?? []));
-  const prices = survey('price');
-  const sign = signs.chosen ?? prices.settled ?? signs.fallback;
-  const priceHeader = headers[columns.price ?? -1] ?? '';
-  const facts = {
-    signs: {
-      price: sign,
-      stock: survey('stock').settled ?? sign,
-      packSize: survey('packSize').settled ?? sign,
-    },
-    currencies: currenciesInHeader(priceHeader),
+  const sections = sectionsOf(table, chosen, currency);
+  const survey = (field: Field, usual: DecimalSign) =>
+    surveyColumn(
+      sections.flatMap(({rows, columns}) =>
+        rows.flatMap(({cells}) => cells[columns[field] ?? -1] ?? []),
+      ),
+      usual,
+    );
+  const prices = survey('price', answers.fallback);
+  const {example} = prices;
+  const sign = answers.chosen ?? prices.sign;
+  const isDisputed = prices.isDisputed && !answers.chosen;
+  const signs = {
+    price: sign,
+    stock: survey('stock', sign).sign,
+    packSize: survey('packSize', sign).sign,
   };
   const reading: Reading = {
     items: [],
     problems: [],
     notes: [],
-    twoWays: prices.twoWays ? {example: prices.twoWays, sign} : null,
+    twoWays: example ? {example, sign, isDisputed} : null,
   };
 
-  const cellsOf = cellPicker(headers, columns);
-  const spills = spillFinder(table, columns);
-  for (const row of rows) {
-    const cells = cellsOf(row);
-    const repeatsHeader =
-      priceHeader !== '' && oneLine(cells.price) === priceHeader;
-    if ((cells.name === '' && cells.price === '') || repeatsHeader) {
-      continue;
-    }
-    // A header's second line may hold just the currency.
-    const named =
-      row === rows[0] &&
-      cells.name === '' &&
-      !/\d/.test(String(cells.price)) &&
-      currenciesInHeader(String(cells.price));
-    if (named) {
-      facts.currencies = named;
-      continue;
-    }
-    if (isTotalLabel(`${cells.name}${cells.code}${cells.category}`)) {
-      reading.notes.push(remarkOn(cells, 'totalSkipped'));
-      continue;
-    }
-    const read = spills(row)
-      ? remarkOn(cells, 'extraCells')
-      : readItem(cells, facts);
-    if ('cause' in read) {
-      reading.problems.push(read);
-    } else {
-      reading.items.push(read.item);
-      reading.notes.push(...read.notes);
+  for (const section of sections.filter(({rows}) => rows.length > 0)) {
+    const {headers, columns, currencies, rows} = section;
+    const facts = {signs, currencies, basis: priceBasis(headers, columns)};
+    const cellsOf = cellPicker(headers, columns);
+    const spills = spillFinder(section, columns);
+    for (const row of rows) {
+      const cells = cellsOf(row);
+      if (cells.name === '' && cells.price === '') {
+        continue;
+      }
+      if (isTotal(row, cells, columns)) {
+        reading.notes.push(remarkOn(cells, 'totalSkipped'));
+        continue;
+      }
+      const read = spills(row)
+        ? remarkOn(cells, 'extraCells')
+        : readItem(cells, facts);
+      if ('cause' in read) {
+        reading.problems.push(read);
+      } else {
+        reading.items.push(read.item);
+        reading.notes.push(...read.notes);
+      }
     }
   }
   return reading;

@@ -20,6 +20,7 @@ export type Note =
   | 'codeDamaged'
   | 'codeRepeated'
   | 'descriptionCut'
+  | 'packUnclear'
   | 'totalSkipped';
 
 export interface Remark<Cause extends Problem | Note = Problem | Note> {

@@ -7,6 +7,10 @@ export interface TableRow {
   /** As a spreadsheet shows it, from 1. */
   number: number;
   cells: Cell[];
+  /** On a title, what it says the prices under it are in. */
+  currencies?: string[];
+  /** The cell that reads like a total, a tax or a rate. */
+  totalAt?: number;
 }
 
 /** One sheet of a price list: its header, and the filled rows under it. */
@@ -14,6 +18,8 @@ export interface Table {
   /** Empty for a CSV. */
   name: string;
   headers: string[];
+  /** What a title such as "Precios en Bs" can mean. */
+  currencies?: string[] | null;
   rows: TableRow[];
 }
 

@@ -35,6 +35,3 @@ export function yesOrNo(text: string) {
   const words = foldText(text);
   return YES.test(words) || (NO.test(words) ? false : undefined);
 }
-
-export const isTotalLabel = (name: string) =>
-  /^((sub ?|gran |grand )?total(es|s)?( general)?|suma?):?$/i.test(name);

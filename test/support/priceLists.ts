@@ -10,8 +10,13 @@ export async function previewOf(
   {catalog = [], country = '.', chosen, currency = 'USD', forAll = false} = {},
 ) {
   const [table] = await readTables(Buffer.from(file));
-  const columns = suggestColumns(table.headers, currency);
-  const reading = readTable(table, columns, {fallback: country, chosen});
+  const columns = suggestColumns(table.headers, currency, table.rows);
+  const reading = readTable(
+    table,
+    columns,
+    {fallback: country, chosen},
+    currency,
+  );
   const preview = previewImport(reading, catalog, {currency, forAll});
   const defaults = {currency, category: 'other', stock: 7, publish: true};
   return {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {formatNumber} from '../../models/money/format';
-import {findHeader, suggestColumns} from '../../models/priceLists/columns';
+import {suggestColumns} from '../../models/priceLists/columns';
+import {findHeader} from '../../models/priceLists/header';
 import {packIn} from '../../models/priceLists/packs';
 import {readRows} from '../support/tables';
 
@@ -51,7 +52,7 @@ test('one known column makes a header, so that the supplier can pick the other',
 test.each([
   [['1.204', '6,50'], {fallback: '.'}, '1204.00'],
   [['1.204', '1.250.000'], {fallback: '.'}, '1204.00'],
-  [['1.204', '0.125'], {fallback: ','}, '1.20'],
+  [['1.204', '0.125', '2.5'], {fallback: ','}, '1.20'],
   [['1.204', '900'], {fallback: ','}, '1204.00'],
   [['1.204', '900'], {fallback: '.'}, '1.20'],
   [['1.204', '2.5'], {fallback: '.', chosen: ','}, '1204.00'],
@@ -159,8 +160,20 @@ test.each([
   ['Agua 6 x 1,5 L', '9 l'],
   ['Vasos x 50 und', '50 piece'],
   ['Fresa caja 250 g', '250 g'],
+  ['Bulto harina 20 x 1 kg', '20 kg'],
+  ['Cartón de huevos 30 und', '30 piece'],
+  ['Agua 2 L c/gas', '2 l'],
+  ['Jamón 3/4 lb', '0.75 lb'],
   ...[
     'Aspirina x 20',
+    'Cheese 4/8 lb',
+    'Butter 6/2 lb',
+    'BULTO HARINA PAN 1KG',
+    'Harina PAN 1kg (20)',
+    'Aceite 1L c/12',
+    'Aceite 1L cja 12',
+    'Leche 400 g plancha 24',
+    'Malta 250 ml gavera 36',
     'Harina 1 kg x 20',
     'Caja 12 vino 750 ml',
     'Atún 24/170 g',

@@ -174,12 +174,12 @@ export const priceLists = {
     noRoom_other:
       'Your plan has room for {{room}} more, so the last {{number}} new products are left out.',
     beyondPlan: 'No room in your plan',
-    check: 'Check this price',
+    check: 'Check this change',
     suspect_one:
-      '{{number}} price changes currency, or becomes at least {{factor}} times higher or lower.',
+      '{{number}} product gets an unrelated name, another currency, or a price at least {{factor}} times higher or lower.',
     suspect_other:
-      '{{number}} prices change currency, or become at least {{factor}} times higher or lower.',
-    suspectTitle: 'Are these prices right?',
+      '{{number}} products get an unrelated name, another currency, or a price at least {{factor}} times higher or lower.',
+    suspectTitle: 'Is this right?',
     suspectConfirm: 'Yes, import',
     ownCurrency_one:
       '{{number}} product is in another currency and keeps it. Tap Adjust to change that.',
@@ -217,7 +217,10 @@ export const priceLists = {
     codeRepeated:
       'The code {{value}} is repeated in the file, so the row is matched by code and name.',
     descriptionCut: 'The description was cut to {{value}} characters.',
-    totalSkipped: 'It looks like a total, and is passed over.',
+    totalSkipped:
+      'It looks like a total, tax or rate, and is passed over. If it’s a product, give it a code.',
+    packUnclear:
+      'The price may be for 1 {{value}} or another amount. Choose the pack size or stock column, or edit the product.',
   },
   run: {
     title: 'Importing…',

@@ -173,12 +173,12 @@ export const priceLists: typeof english = {
     noRoom_other:
       'Tu plan tiene espacio para {{room}} más, así que los últimos {{number}} productos nuevos quedan fuera.',
     beyondPlan: 'Sin espacio en tu plan',
-    check: 'Revisa este precio',
+    check: 'Revisa este cambio',
     suspect_one:
-      '{{number}} precio cambia de moneda, o queda al menos {{factor}} veces más alto o más bajo.',
+      '{{number}} producto queda con un nombre muy distinto, otra moneda o un precio al menos {{factor}} veces mayor o menor.',
     suspect_other:
-      '{{number}} precios cambian de moneda, o quedan al menos {{factor}} veces más altos o más bajos.',
-    suspectTitle: '¿Están bien estos precios?',
+      '{{number}} productos quedan con un nombre muy distinto, otra moneda o un precio al menos {{factor}} veces mayor o menor.',
+    suspectTitle: '¿Está bien así?',
     suspectConfirm: 'Sí, importar',
     ownCurrency_one:
       '{{number}} producto está en otra moneda y la conserva. Toca Ajustar para cambiarlo.',
@@ -217,7 +217,10 @@ export const priceLists: typeof english = {
     codeRepeated:
       'El código {{value}} se repite en el archivo, así que la fila se identifica por código y nombre.',
     descriptionCut: 'La descripción se recortó a {{value}} caracteres.',
-    totalSkipped: 'Parece un total y se omite.',
+    totalSkipped:
+      'Parece un total, impuesto o tasa, y se omite. Si es un producto, ponle un código.',
+    packUnclear:
+      'El precio puede ser por 1 {{value}} u otra cantidad. Elige la columna de presentación o stock, o edita el producto.',
   },
   run: {
     title: 'Importando…',

@@ -28,25 +28,28 @@ export function useImportDraft(
 ) {
   const format = useFormat();
   const store = useAppStore();
-  const layout = layoutOf(table.headers);
+  const {priceCurrency} = supplier;
+  // Answers given under one title's currency don't hold under another's.
+  const layout = layoutOf([...(table.currencies ?? []), ...table.headers]);
   const [known] = useState(() =>
     store.getState().priceLists.choices.find(each => each.layout === layout),
   );
   const [columns, setColumns] = useState(
     () =>
-      known?.columns ?? suggestColumns(table.headers, supplier.priceCurrency),
+      known?.columns ??
+      suggestColumns(table.headers, priceCurrency, table.rows),
   );
   const [chosen, chooseSign] = useState<DecimalSign>();
   const fallback = known?.decimalSign ?? format.decimalSign;
   const reading = useMemo(
-    () => readTable(table, columns, {fallback, chosen}),
-    [table, columns, fallback, chosen],
+    () => readTable(table, columns, {fallback, chosen}, priceCurrency),
+    [table, columns, fallback, chosen, priceCurrency],
   );
 
   const form = useForm({
     schema: answersSchema,
     initial: {
-      currency: supplier.priceCurrency,
+      currency: priceCurrency,
       forAll: false,
       category: supplier.category,
       publish: true,

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {priceReadWith} from '../../../models/priceLists/numbers';
 import {
   importOf,
   SUSPECT_FACTOR,
@@ -13,7 +14,10 @@ import {useCounted} from '../../hooks/useCounted';
 import {reasonOf} from '../../services/failure.service';
 import type {ImportDraft} from './useImportDraft';
 
-export function useImportRun({preview, room}: ImportDraft, defaults: Defaults) {
+export function useImportRun(
+  {preview, room, twoWays}: ImportDraft,
+  defaults: Defaults,
+) {
   const {t} = useTranslation();
   const format = useFormat();
   const counted = useCounted();
@@ -24,18 +28,28 @@ export function useImportRun({preview, room}: ImportDraft, defaults: Defaults) {
   const [{total, beyondPlan}, setStarted] = useState({total: 0, beyondPlan: 0});
   const due = Math.min(preview.added.length, room) + preview.changed.length;
 
-  const confirmSuspects = () =>
-    ask({
-      title: t('priceLists.preview.suspectTitle'),
-      body: t('priceLists.preview.suspect', {
+  const doubts = [
+    twoWays?.isDisputed &&
+      t('priceLists.questions.reading', {
+        example: twoWays.example,
+        value: format.editable(priceReadWith(twoWays.example, twoWays.sign)),
+      }),
+    preview.suspectCount > 0 &&
+      t('priceLists.preview.suspect', {
         ...counted(preview.suspectCount),
         factor: SUSPECT_FACTOR,
       }),
+  ].filter(Boolean);
+
+  const confirmDoubts = () =>
+    ask({
+      title: t('priceLists.preview.suspectTitle'),
+      body: doubts.join(' '),
       confirm: t('priceLists.preview.suspectConfirm'),
     });
 
   async function start() {
-    if (preview.suspectCount > 0 && !(await confirmSuspects())) {
+    if (doubts.length > 0 && !(await confirmDoubts())) {
       return;
     }
     setStarted({

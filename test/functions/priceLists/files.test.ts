@@ -90,6 +90,13 @@ test.each([
   expect((await previewOf(file)).problems).toEqual([]);
 });
 
+test('titles give their currency to the rows under them', async () => {
+  const {input} = await previewOf(
+    'Precios en Bs\nNombre;Precio\nSal;40\nPrecios en euros\nTé;2',
+  );
+  expect(input.added).toMatchObject([{currency: 'VES'}, {currency: 'EUR'}]);
+});
+
 test('an accent far into a Windows file is still read', async () => {
   const plain = Array.from(
     {length: 3000},

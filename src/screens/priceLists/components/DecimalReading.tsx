@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {DecimalSign} from '../../../../models/money/format';
-import {readDigits} from '../../../../models/priceLists/numbers';
+import {priceReadWith} from '../../../../models/priceLists/numbers';
 import {Notice} from '../../../components/Notice';
 import {useFormat} from '../../../context/localeContext';
 import type {ImportDraft} from '../useImportDraft';
@@ -20,9 +20,7 @@ export function DecimalReading({
   const other = sign === '.' ? ',' : '.';
   // Without group signs, which would raise the same doubt.
   const readWith = (decimalSign: DecimalSign) =>
-    format.editable(
-      readDigits(example, decimalSign)?.round(2).toFixed() ?? null,
-    );
+    format.editable(priceReadWith(example, decimalSign));
   return (
     <Notice
       tone="warning"
