@@ -16,7 +16,7 @@ import {
 } from '../../models/priceLists/table';
 import {Refusal} from '../../models/refusal';
 import {foldText} from '../../models/text';
-import type {Sheet} from './sheet';
+import {CATALOG_SHEET, type Sheet} from './sheet';
 
 /** The columns at which tables that stand side by side begin. */
 function tableStarts(table: Table) {
@@ -123,10 +123,10 @@ export function tablesOf({name, rows}: Sheet): Table[] {
     name,
     headers: header.cells.map(oneLine),
     currencies: currenciesInTitle([...textsOf(titles), name]),
+    // In an exported catalog, even "Total" is a product.
     rows: rows
       .slice(titles.length + 1)
-
-      .map(labelled),
+      .map(row => (name === CATALOG_SHEET ? row : labelled(row))),
   });
   const starts = tableStarts(whole);
   if (starts.length === 1) {
