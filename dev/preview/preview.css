@@ -35,3 +35,9 @@ body,
     box-shadow: 0 20px 60px #0008;
   }
 }
+
+/* A covered screen keeps its size, as on a phone. At none, a list draws every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -108,9 +108,7 @@ export function isTheThing(label: string, productName: string) {
   }
 
   const added = named.filter(word => !sought.some(each => isSame(word, each)));
-  const unexplained = added.filter(
-    word => ALTERATIONS.has(word.key) || !isOrdinary(word, noun),
-  );
+  const unexplained = added.filter(word => !isOrdinary(word, noun));
   // In English the word before a noun makes a compound of it: "Baby oil".
   const before = named[named.findIndex(({key}) => key === noun) - 1];
   const isVouchedFor =
@@ -121,6 +119,15 @@ export function isTheThing(label: string, productName: string) {
     word => isVouchedFor && word !== before && !makesItAnotherThing(word),
   );
 }
+
+/** With no amount, "a sack of rice" is met only by a sack. */
+export const hasSameContainer = (label: string, productName: string) =>
+  wordsOf(label)
+    .map(keyOf)
+    .every(
+      key =>
+        !CONTAINERS.has(key) || wordsOf(productName).map(keyOf).includes(key),
+    );
 
 /** "16" in "Vasos 16 oz": a number that tells one product from another, not how much. */
 export const hasSameNumbers = (label: string, productName: string) =>

@@ -8,7 +8,7 @@ import {measured, measureOf, packsCovering, samePack} from '../products/pack';
 import {wholePacks} from '../requests/draft';
 import {PACKS_RANGE} from '../requests/request';
 import type {Instant} from '../time';
-import {hasSameNumbers, isTheThing} from './match';
+import {hasSameContainer, hasSameNumbers, isTheThing} from './match';
 
 /** An item bought as one offer: the packs it takes, and what they cost. */
 export interface Purchase {
@@ -92,7 +92,8 @@ export function sureMatches(item: ListItem, offers: Offer[]) {
       (!(link && isCounted) &&
         packsFor(item, offer) !== null &&
         isTheThing(label, offer.name) &&
-        hasSameNumbers(label, offer.name)),
+        hasSameNumbers(label, offer.name) &&
+        (!isCounted || hasSameContainer(label, offer.name))),
   );
   return isCounted ? ofUsualSize(matches) : matches;
 }

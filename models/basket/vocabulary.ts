@@ -15,7 +15,7 @@ const ENGLISH_GOODS = `
 const SPANISH_AND_SHARED_GOODS = `
   aceite aceituna acelga agua aguacate aji ajo albahaca alcachofa almendra aloe apio arandano arroz arveja atun avena
   azucar banana bebida berenjena betarraga brocoli cacao cafe calabaza caldo camaron camote canela caraota carne
-  cebolla cerdo cereal cereza cerveza champinon chicha choclo chocolate chorizo cilantro ciruela coco coliflor crema
+  cebolla cerdo cereal cereza cerveza champinon chicha choclo chocolate chorizo cilantro ciruela coco coliflor crema culantro
   detergente dulce durazno empanada esparrago espinaca fideo frambuesa fresa frijol fruta fruto frutilla galleta
   garbanzo gaseosa gelatina guayaba harina helado huevo jabon jamon jengibre jugo ketchup kiwi langostino leche
   lechuga lenteja limon limonada lucuma maiz mandarina mango mani manteca mantequilla manzana maracuya mayonesa
@@ -88,8 +88,11 @@ export const ORDINARY_SOURCES = new Map(
     harina: 'trigo',
     huevo: 'gallina',
     leche: 'vaca',
+    lomo: 'res',
+    mantequilla: 'sal',
     naranja: 'jugo',
     oil: 'corn',
     pan: 'molde',
+    tocino: 'ahumado',
   }).map(([good, sources]) => [keyOf(good), keysOf(sources)]),
 );

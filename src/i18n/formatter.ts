@@ -83,7 +83,7 @@ export function createFormatter(
       `${amount(pack)} · ${unitPrice(local ?? original, local ? localCurrency : currency, pack)}`,
     distance: (km: number) =>
       km < 0.995
-        ? `${Math.round(km * 100) * 10} m`
+        ? `${km < 0.1 ? '< 100' : Math.round(km * 100) * 10} m`
         : `${number(km.toFixed(km < 100 ? 1 : 0))} km`,
     reason: ({code, params = {}}: Reason): string =>
       t(code, {

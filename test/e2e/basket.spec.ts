@@ -85,7 +85,5 @@ test('the list remembers a swap and an item left out, and a basket can be undone
 
   await phone.tap('Use this basket');
   await phone.tap('Undo');
-  await expect(
-    phone.text('Nothing on this list is left to send.'),
-  ).toBeVisible();
+  await expect(phone.text(/^Some items still need a supplier/)).toBeVisible();
 });

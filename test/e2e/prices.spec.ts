@@ -10,11 +10,13 @@ import {asSupplier} from './steps';
 
 const pack = (size, unit = 'kg') => ({size, unit});
 
-async function editRate(seller, edit) {
+async function editRate(
+  seller,
+  edit = () => seller.toggle('Use my rate').click(),
+) {
   await seller.tab('Business');
   await seller.tap(/Currency settings/);
-  await edit?.();
-  await seller.toggle('Use my rate').click();
+  await edit();
   await seller.tap('Save');
 }
 

@@ -56,7 +56,7 @@ test('from empty accounts: publish in dollars, order in soles, accept, and see t
   await seller.tab('Business');
   await seller.tap(/Currency settings/);
   await seller.fill('Your rate', '3.80');
-  await seller.toggle('Use my rate').click();
+  await expect(seller.toggle('Use my rate')).toBeChecked();
   await seller.tap('Save');
   await fillNewProduct(seller, name);
   await expect(seller.text('38.00 PEN')).toBeVisible();

@@ -163,6 +163,8 @@ test('a count is of the usual pack, and an amount is never met by a pack of unkn
     plansFor([{label: 'arroz', quantity: '3'}], sizes).plans,
   ).toMatchObject([{total: '12.00'}]);
 
+  expect(plansFor(['saco de arroz'], sizes).plans).toEqual([]);
+
   const unsized = anOffer('one', {pack: null});
   const basketChoice = {kind: 'pinned', productId: unsized.id};
   expect(

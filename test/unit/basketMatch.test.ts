@@ -15,6 +15,8 @@ test.each([
   ['pechuga de pollo', 'Pechuga de pollo sin piel'],
   ['bolsas de basura', 'Bolsa de basura 140 L'],
   ['dulce de leche', 'Dulce de leche 1 kg'],
+  ['mantequilla', 'Mantequilla con sal'],
+  ['atados de culantro', 'Culantro, atado'],
   ['eggs', 'Large egg'],
   ['leche', 'Leche Gloria entera'],
   ['arroz', 'Arroz Costeño'],

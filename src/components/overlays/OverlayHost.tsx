@@ -13,9 +13,11 @@ export function OverlayHost() {
   const hideToast = useCallback(() => setMessage(null), [setMessage]);
 
   useEffect(() => {
+    // An earlier toast would cover the sheet that is opening.
+    hideToast();
     setHosts(others => [...others, id]);
     return () => setHosts(all => all.filter(host => host !== id));
-  }, [id, setHosts]);
+  }, [id, setHosts, hideToast]);
 
   return (
     hosts[hosts.length - 1] === id && (

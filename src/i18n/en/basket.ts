@@ -16,7 +16,7 @@ export const basket = {
   missing: 'Not in this basket',
   why: {
     leftOut: 'Left out by you',
-    elsewhere: 'Sold at another stop',
+    elsewhere: 'Sold elsewhere. Order it in a second basket.',
     short: 'Not enough stock, or no rate for its price',
     unsure: 'No sure match. Tap to choose.',
     none: 'Not found nearby',

@@ -115,6 +115,8 @@ export const lists = {
     leftOut: 'Left out',
     nothing: 'Nothing on this list is left to send.',
     back: 'Back to the list',
+    needsSuppliers:
+      'Some items still need a supplier. Best basket can look for them.',
   },
   paste: {
     title: 'Paste a list',

@@ -234,6 +234,7 @@ export const priceLists = {
     beyondPlan: 'Left out: no room in your plan',
     problems: 'Left out: rows with problems',
     toCatalog: 'View catalog',
+    partly: 'Only part of the list fits your plan',
   },
   export: {
     title: 'Export',

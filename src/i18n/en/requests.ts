@@ -47,7 +47,6 @@ export const requests = {
   sentOn: 'Sent {{date}}',
   changedOn: '{{status}} {{date}}',
   frozen: 'Prices and rate were fixed when the request was sent.',
-  inYourCurrency: 'In your local currency',
   moreLines_one: 'and {{count}} more product',
   moreLines_other: 'and {{count}} more products',
   deletedParty: 'Deleted account',
@@ -113,4 +112,5 @@ export const requests = {
     sendToo: 'Send the new one too',
     keep: 'Keep only that one',
   },
+  inSuppliersCurrency: 'In the supplier’s local currency',
 };

@@ -18,7 +18,7 @@ export const basket: typeof english = {
   missing: 'Fuera de esta canasta',
   why: {
     leftOut: 'Lo dejaste fuera',
-    elsewhere: 'Se vende en otra parada',
+    elsewhere: 'Se vende en otro lugar. Pídelo en una segunda canasta.',
     short: 'Sin stock suficiente o sin tasa para su precio',
     unsure: 'Sin coincidencia segura. Toca para elegir.',
     none: 'No se encontró cerca',

@@ -118,6 +118,8 @@ export const lists: typeof english = {
     leftOut: 'Queda fuera',
     nothing: 'No queda nada por enviar en esta lista.',
     back: 'Volver a la lista',
+    needsSuppliers:
+      'Algunos artículos aún no tienen proveedor. Mejor canasta puede buscarlos.',
   },
   paste: {
     title: 'Pegar una lista',

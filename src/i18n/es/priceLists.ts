@@ -234,6 +234,7 @@ export const priceLists: typeof english = {
     beyondPlan: 'Fuera: sin espacio en tu plan',
     problems: 'Fuera: filas con problemas',
     toCatalog: 'Ver catálogo',
+    partly: 'Solo una parte de la lista cabe en tu plan',
   },
   export: {
     title: 'Exportar',

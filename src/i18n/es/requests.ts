@@ -49,7 +49,6 @@ export const requests: typeof english = {
   sentOn: 'Enviado el {{date}}',
   changedOn: '{{status}} el {{date}}',
   frozen: 'Los precios y la tasa quedaron fijos al enviar el pedido.',
-  inYourCurrency: 'En tu moneda local',
   moreLines_one: 'y {{count}} producto más',
   moreLines_other: 'y {{count}} productos más',
   deletedParty: 'Cuenta eliminada',
@@ -116,4 +115,5 @@ export const requests: typeof english = {
     sendToo: 'Enviar también el nuevo',
     keep: 'Dejar solo ese',
   },
+  inSuppliersCurrency: 'En la moneda local del proveedor',
 };

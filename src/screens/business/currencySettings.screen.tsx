@@ -40,12 +40,7 @@ function RateForm({supplier, rates}: {supplier: Supplier; rates: MarketRates}) {
   return (
     <Screen
       title={t('suppliers.rate.title')}
-      footer={
-        <SendButton
-          label={t('common.save')}
-          {...form.sending}
-        />
-      }>
+      footer={<SendButton label={t('common.save')} {...form.sending} />}>
       <Scroll>
         <CurrencySelect
           value={from}
@@ -74,6 +69,9 @@ function RateForm({supplier, rates}: {supplier: Supplier; rates: MarketRates}) {
             </Section>
             <TextField
               {...form.field('customRate')}
+              onChange={customRate =>
+                form.set({customRate, useCustomRate: customRate.trim() !== ''})
+              }
               label={t('suppliers.rate.own')}
               hint={t('suppliers.rate.ownHint', {from, to})}
               inputMode="decimal"
@@ -94,7 +92,9 @@ function RateForm({supplier, rates}: {supplier: Supplier; rates: MarketRates}) {
                 <Txt kind="figure" color="primary">
                   {format.money(example, to)}
                 </Txt>
-                {gap && <Fact icon="analytics-outline" text={gap.text} />}
+                {gap && form.values.useCustomRate && (
+                  <Fact icon="analytics-outline" text={gap.text} />
+                )}
                 {supplier.customRateSetAt !== null && !form.unsaved && (
                   <Fact
                     icon="calendar-outline"

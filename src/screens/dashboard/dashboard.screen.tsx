@@ -5,6 +5,7 @@ import {useRequestCounts} from '../../hooks/useRequests';
 import {useOwnBusiness} from '../../hooks/useSuppliers';
 import {PlanChangeNotice} from '../plans/components/PlanChangeNotice';
 import {FirstSteps} from './components/FirstSteps';
+import {OwnRate} from './components/OwnRate';
 import {Performance} from './components/Performance';
 import {ShortStock} from './components/ShortStock';
 import {WaitingRequests} from './components/WaitingRequests';
@@ -21,6 +22,7 @@ export function DashboardScreen() {
             <PlanChangeNotice plan={supplier.plan} />
             <WaitingRequests />
             <ShortStock />
+            <OwnRate supplier={supplier} />
             {requests?.fulfilled === 0 && (
               <FirstSteps
                 isVisible={supplier.published}

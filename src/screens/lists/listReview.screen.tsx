@@ -19,9 +19,11 @@ import {useListReview} from './useListReview';
 function ListReview({view, itemIds}: {view: ListView; itemIds?: string[]}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {goBack} = useAppNavigation();
+  const {goBack, replace} = useAppNavigation();
   const {loaded, orders, leftOut, offers, requests, failures, sendingId, form} =
     useListReview(view, itemIds);
+
+  const needsSuppliers = view.items.some(item => !item.bought && !item.link);
 
   function ownButton(order: ListOrder) {
     const failure = failures[order.id];
@@ -74,7 +76,21 @@ function ListReview({view, itemIds}: {view: ListView; itemIds?: string[]}) {
                 multiline
               />
             ) : (
-              <Notice text={t('lists.review.nothing')} />
+              <Notice
+                text={t(
+                  needsSuppliers
+                    ? 'lists.review.needsSuppliers'
+                    : 'lists.review.nothing',
+                )}
+                action={
+                  needsSuppliers
+                    ? {
+                        label: t('lists.bestBasket'),
+                        onPress: () => replace('BestBasket', {listId: view.id}),
+                      }
+                    : undefined
+                }
+              />
             )}
             {requests.length > 0 && (
               <Txt kind="label" color="muted" role="heading">

@@ -52,11 +52,15 @@ export function progressText({items, totals}: ListView, t: TFunction) {
 }
 
 /** Who sells a linked item, and as what if its label doesn't say. */
-export const sourceOf = ({label, link}: ListItem) =>
+/** A row leads with the amount wanted, if there is one, and then its pack goes with the product. */
+export const rowTitleOf = (item: ListItem, format: Formatter) =>
+  titleOf(item.wanted ? {...item, link: null} : item, format);
+
+export const sourceOf = ({label, wanted, link}: ListItem, format: Formatter) =>
   link &&
-  (link.productName === label
+  (link.productName === label && !wanted
     ? link.supplierName
-    : `${link.productName} · ${link.supplierName}`);
+    : `${format.withPack({name: link.productName, pack: wanted && link.pack})} · ${link.supplierName}`);
 
 /** "Now 4.50 PEN", with the pack and how many if those have changed too. */
 export function moveText(

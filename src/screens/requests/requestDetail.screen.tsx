@@ -90,7 +90,7 @@ export function RequestDetailScreen({
               <PartyCard request={request} role={role} />
               <Remark title={t('requests.reason')} text={request.reason} />
               <Remark title={t('requests.note')} text={request.note} />
-              <Receipt request={request} role={role} />
+              <Receipt request={request} />
             </Scroll>
           ) : (
             <EmptyState

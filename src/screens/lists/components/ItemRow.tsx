@@ -14,7 +14,7 @@ import {Tappable} from '../../../components/Tappable';
 import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/localeContext';
 import {StatusBadge} from '../../requests/components/StatusBadge';
-import {sourceOf, titleOf} from '../listText';
+import {sourceOf, rowTitleOf} from '../listText';
 import {RowCard} from './RowCard';
 import {Stepper} from './Stepper';
 import {Tick} from './Tick';
@@ -56,7 +56,7 @@ export const ItemRow = memo(function Item({
     estPrice && format.money(estPrice, currency),
   ];
   const details = [
-    sourceOf(item),
+    sourceOf(item, format),
     quantity !== '1' && (estPrice || bought) && sum.join(' × '),
   ];
   return (
@@ -86,7 +86,7 @@ export const ItemRow = memo(function Item({
             color={bought ? 'muted' : 'text'}
             struck={bought}
             numberOfLines={3}>
-            {titleOf(item, format)}
+            {rowTitleOf(item, format)}
           </Txt>
           {details.filter(Boolean).map((text, index) => (
             <Txt key={index} kind="caption" color="muted" numberOfLines={3}>

@@ -11,7 +11,7 @@ import {useFormat} from '../../../context/localeContext';
 import type {ListView} from '../../../features/lists/listViews';
 import {useListEdits} from '../../../hooks/useLists';
 import {GUTTER} from '../../../theme/theme';
-import {titleOf} from '../listText';
+import {rowTitleOf} from '../listText';
 import {RowCard} from './RowCard';
 
 /** The grid draws every row it is given, so a long list gets them as it scrolls. */
@@ -29,7 +29,7 @@ const MovableRow = memo(function Movable({item}: {item: ListItem}) {
         </View>
       </Sortable.Handle>
       <Txt kind="strong" numberOfLines={1} grow>
-        {titleOf(item, format)}
+        {rowTitleOf(item, format)}
       </Txt>
       {(['up', 'down'] as const).map(way => (
         <IconButton

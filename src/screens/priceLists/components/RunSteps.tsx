@@ -10,7 +10,7 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {Screen, Scroll} from '../../../components/Screen';
 import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/localeContext';
-import {useShowTab} from '../../../hooks/useAppNavigation';
+import {useAppNavigation, useShowTab} from '../../../hooks/useAppNavigation';
 import {useCounted} from '../../../hooks/useCounted';
 import type {PriceListFile} from '../usePriceListFile';
 import {FileCard} from './FileCard';
@@ -50,6 +50,7 @@ export function DoneStep({outcome, preview, file}: DoneProps) {
   const format = useFormat();
   const counted = useCounted();
   const showTab = useShowTab();
+  const {navigate} = useAppNavigation();
   const figures = [
     ['added', outcome.added],
     ['changed', outcome.changed],
@@ -66,11 +67,23 @@ export function DoneStep({outcome, preview, file}: DoneProps) {
         />
       }>
       <Scroll>
-        <EmptyState
-          icon="checkmark-circle-outline"
-          tone="success"
-          title={t('priceLists.run.done')}
-        />
+        {outcome.beyondPlan > 0 ? (
+          <EmptyState
+            icon="alert-circle-outline"
+            tone="warning"
+            title={t('priceLists.run.partly')}
+            action={{
+              label: t('products.upgrade.confirm'),
+              onPress: () => navigate('Plans'),
+            }}
+          />
+        ) : (
+          <EmptyState
+            icon="checkmark-circle-outline"
+            tone="success"
+            title={t('priceLists.run.done')}
+          />
+        )}
         <Card>
           {figures.map(
             ([figure, count]) =>

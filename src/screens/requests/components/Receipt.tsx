@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import type {Role} from '../../../../models/accounts/user';
 import {lineTotal} from '../../../../models/money/decimal';
 import {buyersPrice} from '../../../../models/requests/draft';
 import type {OrderRequest} from '../../../../models/requests/request';
@@ -11,13 +10,13 @@ import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/localeContext';
 import {RequestTotal} from './RequestTotal';
 
-export function Receipt({request, role}: {request: OrderRequest; role: Role}) {
+export function Receipt({request}: {request: OrderRequest}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {totalSupplier, supplierCurrency} = request;
-  const isThirdCurrency =
-    role === 'supplier' &&
-    ![request.currency, request.localCurrency].includes(supplierCurrency);
+  const isThirdCurrency = ![request.currency, request.localCurrency].includes(
+    supplierCurrency,
+  );
   return (
     <Card>
       {request.lines.map(line => {
@@ -48,7 +47,7 @@ export function Receipt({request, role}: {request: OrderRequest; role: Role}) {
       {isThirdCurrency && totalSupplier && (
         <Fact
           icon="cash-outline"
-          text={`${t('requests.inYourCurrency')}: ${format.money(totalSupplier, supplierCurrency)}`}
+          text={`${t('requests.inSuppliersCurrency')}: ${format.money(totalSupplier, supplierCurrency)}`}
         />
       )}
       <Fact icon="lock-closed-outline" text={t('requests.frozen')} />
