@@ -340,9 +340,7 @@ test('a list’s requests go once each, through a refusal, a lost reply and a re
   await expect(phone.button(/^Arroz/)).toContainText('Pending');
   await expect(phone.button(/^Arroz/)).toContainText('3 × 10.00');
   await phone.tap('Send requests');
-  await expect(
-    phone.text('Nothing on this list is left to send.'),
-  ).toBeVisible();
+  await expect(phone.text(/^Some items still need a supplier/)).toBeVisible();
   const sent = await requestsOf(server, user);
   expect(
     sent.map(({totalLocal, note}) => `${totalLocal} ${note}`).sort(),
