@@ -1,7 +1,9 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {useLook} from '../context/lookContext';
 import type {ColorName} from '../theme/theme';
-import {typography, type TextKind} from '../theme/typography';
+import {longAmounts, typography, type TextKind} from '../theme/typography';
+
+const LONG_AMOUNT = /\d[^ ]{12,}\d/;
 
 interface Props extends TextProps {
   kind?: TextKind;
@@ -28,6 +30,9 @@ export function Txt({
       {...props}
       style={[
         typography[kind],
+        typeof props.children === 'string' &&
+          LONG_AMOUNT.test(props.children) &&
+          longAmounts[kind],
         {color: colors[color], textAlign: align},
         grow ? styles.grow : styles.wrap,
         struck && styles.struck,

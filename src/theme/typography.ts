@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type TextStyle} from 'react-native';
 
 export const typography = StyleSheet.create({
   display: {fontSize: 28, fontWeight: '900', letterSpacing: -0.4},
@@ -20,3 +20,11 @@ export const typography = StyleSheet.create({
 });
 
 export type TextKind = keyof typeof typography;
+
+/** For amounts of nine digits or more, which would otherwise break between two digits. */
+export const longAmounts: Partial<Record<TextKind, TextStyle>> =
+  StyleSheet.create({
+    display: {fontSize: 22},
+    figure: {fontSize: 18},
+    price: {fontSize: 13},
+  });

@@ -15,7 +15,8 @@ import {CompareTray} from '../../compare/components/CompareTray';
 import {GridSkeleton} from '../skeleton';
 import {OfferCard} from './OfferCard';
 
-const NARROWEST_CARD = 170;
+/** Two fit the narrowest phone, and one once its text is enlarged. */
+const NARROWEST_CARD = 150;
 
 interface Props {
   results: OfferResults;
@@ -58,7 +59,7 @@ export function OfferGrid({results, origin, header, empty, onOpen}: Props) {
           <CardList
             key={results.key}
             data={offers}
-            numColumns={Math.max(2, fitting)}
+            numColumns={Math.max(1, fitting)}
             renderItem={({item}) => (
               <OfferCard
                 offer={item}
