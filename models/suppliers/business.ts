@@ -1,7 +1,7 @@
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js/min';
+} from 'libphonenumber-js/min/es6';
 import {object, type InferType} from 'yup';
 import {
   choiceField,
