@@ -1,7 +1,7 @@
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js/min/es6';
+} from 'libphonenumber-js/min';
 import {object, type InferType} from 'yup';
 import {
   choiceField,

@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
 import {createInstance} from 'i18next';
 import type {Language} from '../../models/regions/regions';
 import {en} from './en';
@@ -15,7 +13,10 @@ interface Words {
   [key: string]: string | Words;
 }
 
-/** Spanish has a third plural form, for millions, worded like the second. */
+/**
+ * Hermes has no Intl.PluralRules, and there i18next tells only one from other,
+ * which suits both languages. Elsewhere Spanish has a third form, for millions.
+ */
 const withManyForms = (words: Words): Words =>
   Object.fromEntries(
     Object.entries(words).flatMap(([key, value]): [string, Words[string]][] =>

@@ -1,5 +1,6 @@
 import {en} from '../../src/i18n/en';
 import {es} from '../../src/i18n/es';
+import {createTranslator} from '../../src/i18n/i18n';
 import {darkTheme, lightTheme} from '../../src/theme/theme';
 
 const channels = hex =>
@@ -47,4 +48,13 @@ test('each Spanish string has the blanks of its English one', () => {
           Object.entries(words).map(([key, value]) => [key, blanksOf(value)]),
         );
   expect(blanksOf(es)).toEqual(blanksOf(en));
+});
+
+test('plurals are right with no Intl.PluralRules, as on a phone', () => {
+  const {t} = createTranslator('es');
+  expect([0, 1, 2].map(count => t('basket.stops', {count}))).toEqual([
+    '0 paradas',
+    '1 parada',
+    '2 paradas',
+  ]);
 });
