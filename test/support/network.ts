@@ -54,8 +54,13 @@ export async function faultyNetwork(stack) {
         response.writeHead(reply.statusCode, reply.headers);
         const passes = () => mode() === 'up' || request.method === 'OPTIONS';
         reply.on('data', chunk => passes() && response.write(chunk));
-reply.on('data', chunk => (network.documents += String(chunk).split('"documentChange"').length - 1));
-reply.on('end', () => passes() && response.end());
+        reply.on(
+          'data',
+          chunk =>
+            (network.documents +=
+              String(chunk).split('"documentChange"').length - 1),
+        );
+        reply.on('end', () => passes() && response.end());
       },
     );
     upstream.on('error', () => response.destroy());

@@ -8,7 +8,6 @@ const initialState = {
   storageFull: false,
 };
 
-
 /** Whether the app can reach the two places it saves to: server and storage. */
 export const connectionSlice = createSlice({
   name: 'connection',

@@ -37,10 +37,7 @@ export function RegisterScreen() {
       title={t('accounts.register.title')}
       body={t('accounts.register.body')}>
       <ProfileFields form={form} />
-      <SendButton
-        label={t('accounts.register.finish')}
-        {...form.sending}
-      />
+      <SendButton label={t('accounts.register.finish')} {...form.sending} />
       <OtherAccountButton />
     </Welcome>
   );

@@ -43,12 +43,7 @@ export function OrderSheet({onClose, ...live}: Props) {
     <Sheet
       title={t('explore.product.request')}
       onClose={onClose}
-      footer={
-        <SendButton
-          label={t('requests.send')}
-          {...form.sending}
-        />
-      }>
+      footer={<SendButton label={t('requests.send')} {...form.sending} />}>
       <Txt color="muted">{`${offer.name} · ${offer.supplierName}`}</Txt>
       <QuantityField
         {...form.field('quantity')}
