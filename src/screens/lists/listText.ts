@@ -8,7 +8,7 @@ import type {ListView} from '../../features/lists/listViews';
 import type {Formatter} from '../../i18n/formatter';
 
 /** "arroz · 2.5 kg": the label with the pack if it is linked, or else the amount wanted. */
-export const titleOf = (
+const titleOf = (
   {label, wanted, link}: Pick<ListItem, 'label' | 'wanted'> & Partial<ListItem>,
   format: Formatter,
 ) => format.withPack({name: label, pack: link ? link.pack : wanted});
