@@ -87,9 +87,9 @@ test('the banner tells no network from a silent server, and clears by itself', a
   server,
 }) => {
   const phone = await open({user: await addUser(server)});
-  await phone.context.setOffline(true);
+  await phone.setOffline(true);
   await expect(phone.text(/^You’re offline/)).toBeVisible();
-  await phone.context.setOffline(false);
+  await phone.setOffline(false);
   await expect(phone.text(/^You’re offline/)).toBeHidden();
 
   phone.network.set('hang');

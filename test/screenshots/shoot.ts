@@ -80,7 +80,7 @@ export async function shoot(name, {browser, server, stack, world}) {
         findings.push(
           `${name} ${count}: the tour got stuck: ${error.message.slice(0, 300)}`,
         );
-        await phone.context.setOffline(false);
+        await phone.setOffline(false);
         await phone.restart();
       });
     }
@@ -88,7 +88,7 @@ export async function shoot(name, {browser, server, stack, world}) {
   }
 
   const offline = async (phone, shot) => {
-    await phone.context.setOffline(true);
+    await phone.setOffline(true);
     await tabs(phone, screen => shot(`offline-${screen}`));
   };
   await visit(undefined, undefined, signedOut);

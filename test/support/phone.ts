@@ -33,6 +33,10 @@ export async function openPhone(
   const page = await context.newPage();
   // tsx wraps functions in this helper, also those that are sent to the page.
   await page.addInitScript('globalThis.__name = fn => fn');
+  // The phone has a signal even where the machine running the tests has none.
+  await page.addInitScript(
+    "Object.defineProperty(navigator, 'onLine', {value: true, writable: true})",
+  );
   const errors = [];
   page.on('pageerror', error => errors.push(error.stack ?? error.message));
   page.on('console', message => {
@@ -72,7 +76,20 @@ export async function openPhone(
     choose: (label, value) => phone.field(label).selectOption(value),
     tab: name => page.getByRole('tab', {name}).click(),
     back: () => phone.tap(t('common.back')),
-    restart: () => page.reload(),
+    async restart() {
+      // Nobody closes an app within the frame of their last tap.
+      await page.evaluate(
+        'new Promise(idle => setTimeout(requestIdleCallback, 200, idle, {timeout: 1000}))',
+      );
+      await page.reload();
+    },
+    /** Airplane mode. */
+    async setOffline(offline) {
+      await context.setOffline(offline);
+      await page.evaluate(
+        `navigator.onLine = ${!offline}; navigator.connection.dispatchEvent(new Event('change'))`,
+      );
+    },
     async signIn({email, password}) {
       await phone.fill(t('accounts.email'), email);
       await phone.fill(t('accounts.password'), password);
