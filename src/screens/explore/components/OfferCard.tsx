@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, margin: 6, padding: 0, gap: 0, overflow: 'hidden'},
   details: {flexGrow: 1, padding: 10},
   seller: {marginTop: 'auto', paddingTop: 4, alignItems: 'flex-end'},
-  sellerName: {fontWeight: '500'},
+  sellerName: {flex: 1, minWidth: 0, fontWeight: '500'},
   distance: {flexShrink: 0},
   badges: {
     position: 'absolute',
