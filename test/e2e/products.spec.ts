@@ -1,6 +1,6 @@
 import {GOODS} from '../../dev/market/goods';
 import {pictureOf} from '../../dev/market/pictures';
-import {products} from '../../functions/core/collections';
+import {listings, products} from '../../functions/core/collections';
 import {newId} from '../support/samples';
 import {aTown} from '../support/town';
 import {expect, test} from './fixtures';
@@ -35,6 +35,7 @@ async function fillNewProduct(phone, name) {
 
 test('from empty accounts: publish in dollars, order in soles, accept, and see the stock fall', async ({
   open,
+  server,
 }) => {
   const name = `Quinua ${parseInt(newId().slice(0, 8), 16)}`;
   const [seller, buyer] = await Promise.all([open(), open()]);
@@ -63,6 +64,12 @@ test('from empty accounts: publish in dollars, order in soles, accept, and see t
   await addPhoto(seller);
   await expect(seller.text('Cover')).toBeVisible();
   await seller.tap('Publish');
+  // A search isn't live, and a trigger writes the listing a moment later.
+  await expect
+    .poll(
+      async () => (await listings(server).where('name', '==', name).get()).size,
+    )
+    .toBe(1);
 
   await signUp(buyer);
   await finishRegistration(buyer, {
