@@ -54,6 +54,10 @@ test('a promotion is saved once through faults, reaches the buyer and the dashbo
     expect(await records()).toMatchObject([{discountPct: 20, lastDay}]);
   });
 
+  const listing = server.db.doc(`listings/${(await records())[0].productId}`);
+  await expect
+    .poll(async () => (await listing.get()).get('hasPromotion'))
+    .toBe(true);
   const buyer = await open({user: town.buyer});
   await test.step('the buyer finds it under Offers and orders at its price', async () => {
     await buyer.checkbox('Offers').click();
