@@ -1,3 +1,4 @@
+import {expect} from '@playwright/test';
 import {previewUrlOf} from '../../dev/stack/settings';
 import {createTranslator} from '../../src/i18n/i18n';
 import {testStack} from '../emulator/settings';
@@ -71,7 +72,15 @@ export async function openPhone(
         .and(page.locator('input, textarea, select'))
         .last(),
     /** The last match is the one on top, in a sheet or a dialog. */
-    tap: name => phone.button(name).last().click(),
+    async tap(name) {
+      const button = phone.button(name).last();
+      // A click keeps the match that it found first, which may be a namesake
+      // under a menu that is still opening.
+      await expect(() => button.click({trial: true, timeout: 3000})).toPass({
+        timeout: 30_000,
+      });
+      await button.click();
+    },
     fill: (label, text) => phone.field(label).fill(text),
     choose: (label, value) => phone.field(label).selectOption(value),
     tab: name => page.getByRole('tab', {name}).click(),
