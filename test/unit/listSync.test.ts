@@ -153,3 +153,24 @@ test('a deleted list is cleared off a phone, and an undo that arrives days late 
   await sync(first, second);
   expect([itemOn(second), itemOn(second, 1)]).toEqual(items);
 });
+
+test('a long backlog is let go of once taken, and later edits still arrive', async () => {
+  const world = memoryWorld();
+  const server = world.serverFor(() => 0);
+  const {list, items} = aList({}, Array(60).fill('Sal'));
+  const first = await syncedPhone(world.uid, server, world.now);
+  first.edit([listCreation(list), ...items.map(itemCreation)]);
+  await first.connect();
+  await world.eventually(() => expect(world.documents.size).toBe(61));
+  await world.pass(DAY);
+
+  const watch = jest.fn(server.watch);
+  const second = await syncedPhone(world.uid, {...server, watch}, world.now);
+  await second.connect();
+  expect(watch).toHaveBeenLastCalledWith('listItems', world.now() - MINUTE);
+
+  first.edit([{id: items[0].id, listId: list.id, values: {bought: true}}]);
+  await world.eventually(() =>
+    expect(itemOf(copyAt(second.ledger, items[0])).bought).toBe(true),
+  );
+});
