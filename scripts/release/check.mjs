@@ -1,8 +1,9 @@
 // Checks all of a release that can be built without Xcode or the Android SDK.
 import assert from 'node:assert/strict';
-import {existsSync, readdirSync, statSync} from 'node:fs';
+import {existsSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {bundleRelease, FOLDER, readJson, run} from './bundle.mjs';
+import {BUDGET_BYTES, sizeOf} from './bundleSize.mjs';
 import {walkThrough} from './walkThrough.mjs';
 
 const PLATFORMS = ['android', 'ios'];
@@ -85,9 +86,14 @@ async function checkBundle(platform) {
     'node_modules',
     'src',
   ]);
+  const {bytes} = sizeOf({file, sources});
+  assert(
+    platform !== 'android' || bytes <= BUDGET_BYTES,
+    `The bundle is ${bytes - BUDGET_BYTES} bytes over its budget`,
+  );
   await walkThrough(file);
   run(HERMESC, ['-emit-binary', '-O', '-w', '-out', `${file}.hbc`, file]);
-  return `opens every tab, ${statSync(`${file}.hbc`).size} bytes of bytecode`;
+  return `opens every tab, ${bytes} bytes without the place table`;
 }
 
 console.log(`Functions: ${checkFunctions()}`);
