@@ -108,6 +108,10 @@ service cloud.firestore {
         allow delete: if writesAs(userId);
       }
 
+      match /pauses/messages {
+        allow get: if isUser(userId);
+      }
+
       // A phone writes this and reads it back, to correct its own clock.
       match /clock/server {
         allow get: if isUser(userId);
@@ -249,6 +253,10 @@ service cloud.firestore {
             '(' + request.auth.uid + '/[A-Za-z0-9][A-Za-z0-9._-]{0,99} ){' + string(keys.size()) + '}');
       }
 
+      function isRestock(restock) {
+        return hasFields(restock, ['id', 'added']) && isText(restock.id, 1, 36) && restock.added is int;
+      }
+
       function isProduct(product) {
         return isText(product.name, 1, 120)
           && isText(product.description, 0, 2000)
@@ -258,7 +266,7 @@ service cloud.firestore {
           && isMoney(product.price, 0.01, 9999999)
           && isCurrency(product.currency)
           && product.stock is int && product.stock >= 0 && product.stock <= 9999999
-          && isText(product.get('restockId', ''), 0, 36)
+          && (!('lastRestock' in product) || isRestock(product.lastRestock))
           && areOwnPhotos(product.photoKeys);
       }
 
@@ -267,7 +275,7 @@ service cloud.firestore {
       allow read: if isUser(resource.data.supplierId);
       allow update: if writesAs(resource.data.supplierId)
         && changesOnly(['name', 'description', 'code', 'category', 'pack', 'price', 'currency',
-          'stock', 'restockId', 'photoKeys', 'status', 'updatedAt'])
+          'stock', 'lastRestock', 'photoKeys', 'status', 'updatedAt'])
         && (keeps('status') || request.resource.data.status == 'draft')
         && request.resource.data.updatedAt == request.time
         && isProduct(request.resource.data);
@@ -293,6 +301,10 @@ service cloud.firestore {
           && !exists(/databases/$(database)/documents/users/$(userId)/blocks/$(otherId));
       }
 
+      function mayWriteNow(pause) {
+        return !exists(pause) || get(pause).data.endsAt <= request.time;
+      }
+
       function isMessage(message) {
         return hasFields(message, ['buyerId', 'supplierId', 'senderId', 'body', 'sentAt'])
           && message.buyerId != message.supplierId
@@ -305,6 +317,7 @@ service cloud.firestore {
       allow read: if isParty();
       allow create: if isUser(request.resource.data.senderId)
         && isMessage(request.resource.data)
+        && mayWriteNow(/databases/$(database)/documents/users/$(request.auth.uid)/pauses/messages)
         && hearsFrom(request.resource.data.buyerId, request.resource.data.supplierId)
         && hearsFrom(request.resource.data.supplierId, request.resource.data.buyerId);
     }

@@ -8,6 +8,7 @@ import type {DecimalSign} from './money/format';
 import {parseTypedNumber, type TypedNumber} from './money/typedNumber';
 import {isReason, reason, type Reason} from './refusal';
 import {COUNTRY_CODES, CURRENCY_CODES} from './regions/regions';
+import {withoutInvisible} from './text';
 
 export interface FormContext {
   decimalSign: DecimalSign;
@@ -26,7 +27,13 @@ export const tooMany = (max: number) =>
   reason('common.refusals.tooMany', {max});
 
 export const optionalTextField = (max: number) =>
-  string().trim().max(max, reason('common.refusals.tooLong', {max})).defined();
+  string()
+    .transform((text: unknown) =>
+      typeof text === 'string' ? withoutInvisible(text) : text,
+    )
+    .trim()
+    .max(max, reason('common.refusals.tooLong', {max}))
+    .defined();
 
 export const textField = (max: number) =>
   optionalTextField(max).required(REQUIRED);

@@ -1,3 +1,9 @@
+import type {CatalogFilter} from './products/catalogFilter';
+import type {RequestStatus} from './requests/request';
+
+/** The chip that a tab opens on. */
+export type TabParams = {filter: CatalogFilter | RequestStatus} | undefined;
+
 export type AuthRoutes = {
   SignIn: undefined;
   SignUp: undefined;
@@ -14,8 +20,8 @@ export type BuyerTabRoutes = {
 
 export type SupplierTabRoutes = {
   Dashboard: undefined;
-  Catalog: undefined;
-  Requests: undefined;
+  Catalog: TabParams;
+  Requests: TabParams;
   Business: undefined;
   Profile: undefined;
 };
@@ -23,7 +29,7 @@ export type SupplierTabRoutes = {
 export type TabName = keyof BuyerTabRoutes | keyof SupplierTabRoutes;
 
 type SharedRoutes = {
-  Tabs: {screen: TabName} | undefined;
+  Tabs: {screen: TabName; params?: TabParams} | undefined;
   RequestDetail: {requestId: string};
   Inbox: undefined;
   /** `title` is the other party's name. */

@@ -11,6 +11,7 @@ import {
   POSITION_TIMEOUT_MS,
   type LocationSource,
   type PositionOutcome,
+  type Precision,
 } from '../src/ports/location';
 
 // Android blurs an approximate position by more than the map's smallest radius,
@@ -29,13 +30,14 @@ async function isGrantedBy(ask: typeof checkMultiple) {
 
 const isAllowed = () => isGrantedBy(checkMultiple).catch(() => false);
 
-const readOnce = () =>
+const readOnce = (precision: Precision) =>
   new Promise<PositionOutcome>(resolve =>
     Geolocation.getCurrentPosition(
       ({coords}) =>
         resolve({
           status: 'found',
           point: {lat: coords.latitude, lng: coords.longitude},
+          withinMetres: coords.accuracy,
         }),
       ({code}) =>
         resolve({
@@ -45,9 +47,10 @@ const readOnce = () =>
               : 'unavailable',
         }),
       {
+        enableHighAccuracy: precision === 'exact',
         // Both default to infinity.
         timeout: POSITION_TIMEOUT_MS,
-        maximumAge: MINUTE,
+        maximumAge: precision === 'exact' ? 0 : MINUTE,
         // Android reads with whatever is switched on, and asks nothing more.
         showLocationDialog: false,
         forceRequestLocation: true,
@@ -57,10 +60,10 @@ const readOnce = () =>
 
 export const deviceLocation: LocationSource = {
   isAllowed,
-  async readPosition() {
+  async readPosition(precision) {
     try {
       return (await isAllowed()) || (await isGrantedBy(requestMultiple))
-        ? await readOnce()
+        ? await readOnce(precision)
         : {status: 'refused'};
     } catch {
       return {status: 'unavailable'};

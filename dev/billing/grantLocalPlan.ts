@@ -11,7 +11,7 @@ export async function grantLocalPlan(
   plan: PaidPlan,
   terms: Partial<LocalPurchase> = {},
 ) {
-  const {accountToken} = await readPlan(server, supplier);
+  const {accountToken} = await readPlan(server, supplier, {store: 'play'});
   const paidUntil = server.now() + LOCAL_PERIOD_MS;
   return claimPurchase(server, supplier, {
     storeToken: localTokenOf({

@@ -1,7 +1,9 @@
 import type {ReceiptChecker} from '../../functions/plans/receiptChecker';
+import {STORES} from '../../models/plans/subscription';
 import {expiryOf, readLocalToken} from './localToken';
 
 export const localReceipts: ReceiptChecker = {
+  stores: STORES,
   reviewerIds: [],
   async check(storeToken, now) {
     const purchase = readLocalToken(storeToken);
@@ -12,6 +14,7 @@ export const localReceipts: ReceiptChecker = {
         replaces: null,
         accountToken: purchase.accountToken,
         plan: purchase.plan,
+        nextPlan: null,
         status: purchase.renews ? 'active' : 'cancelled',
         expiresAt: expiryOf(purchase, now),
         isTest: false,

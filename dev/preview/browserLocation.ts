@@ -7,7 +7,7 @@ export const browserLocation: LocationSource = {
   isAllowed: async () =>
     (await navigator.permissions.query({name: 'geolocation'})).state ===
     'granted',
-  readPosition: () =>
+  readPosition: precision =>
     new Promise(resolve => {
       // The browser's own timeout doesn't run while its question is open.
       setTimeout(() => resolve({status: 'unavailable'}), POSITION_TIMEOUT_MS);
@@ -16,6 +16,7 @@ export const browserLocation: LocationSource = {
           resolve({
             status: 'found',
             point: {lat: coords.latitude, lng: coords.longitude},
+            withinMetres: coords.accuracy,
           }),
         error =>
           resolve({
@@ -24,6 +25,7 @@ export const browserLocation: LocationSource = {
                 ? 'refused'
                 : 'unavailable',
           }),
+        {enableHighAccuracy: precision === 'exact'},
       );
     }),
 };

@@ -1,7 +1,8 @@
 import type {MessageActions} from '../../models/messages/actions';
-import type {Pair} from '../../models/messages/message';
+import type {Message, Pair} from '../../models/messages/message';
 import {reportSchema} from '../../models/messages/report';
 import {touches, type Area} from '../core/area';
+import {pauseFlood} from './pauseFlood';
 import {reportAccount} from './reportAccount';
 import {syncAllThreads, syncThread, syncThreadsOf} from './threads';
 
@@ -16,7 +17,10 @@ export const messagesArea: Area<keyof MessageActions> = {
   },
   triggers: {
     messageWritten: (server, {before, after}) =>
-      syncThread(server, (after ?? before) as Pair),
+      Promise.all([
+        syncThread(server, (after ?? before) as Pair),
+        !before && pauseFlood(server, after as Message),
+      ]),
     supplierWritten: async (server, change) =>
       change.before &&
       touches(change, ['name']) &&

@@ -72,7 +72,10 @@ async function trimTo(
   }
   const cutShort = closed.filter(({endsAt}) => endsAt > server.now());
   const change = {
-    from: untold?.from ?? supplier.plan,
+    from:
+      untold && rankOf(untold.from) > rankOf(supplier.plan)
+        ? untold.from
+        : supplier.plan,
     to: plan,
     unpublished: (untold?.unpublished ?? 0) + excess.length,
     promotionsEnded: (untold?.promotionsEnded ?? 0) + cutShort.length,

@@ -1,5 +1,9 @@
 import {object} from 'yup';
-import {purchaseSchema, type PlanActions} from '../../models/plans/actions';
+import {
+  phoneStoreSchema,
+  purchaseSchema,
+  type PlanActions,
+} from '../../models/plans/actions';
 import {
   promotionIdSchema,
   promotionSchema,
@@ -16,7 +20,7 @@ const bySupplier = {access: 'supplier', perMinute: 60} as const;
 
 export const plansArea: Area<keyof PlanActions> = {
   actions: {
-    readPlan: {...bySupplier, schema: object(), run: readPlan},
+    readPlan: {...bySupplier, schema: phoneStoreSchema, run: readPlan},
     claimPurchase: {
       ...bySupplier,
       perMinute: 20,

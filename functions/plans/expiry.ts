@@ -44,14 +44,15 @@ async function askAgain(
   return {...subscriptionOf(receipt, {...known, checkedAt}), id: known.id};
 }
 
-async function settlePlan(server: Server, supplierId: string) {
+/** Asks the stores again, and follows their answers. */
+export async function settlePlan(server: Server, supplierId: string) {
   const {docs} = await subscriptionsOf(server, supplierId)
     .where('status', 'in', UNEXPIRED)
     .get();
   const answers = await Promise.all(
     docs.map(each => askAgain(server, each.data())),
   );
-  await applyAnswers(
+  return applyAnswers(
     server,
     supplierId,
     answers.filter(answer => answer !== null),

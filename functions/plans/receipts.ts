@@ -9,7 +9,7 @@ import type {Receipt} from './receiptChecker';
 type Question = Pick<Subscription, 'supplierId' | 'storeToken' | 'checkedAt'>;
 
 export function subscriptionOf(
-  {purchaseId, replaces, plan, status, expiresAt}: Receipt,
+  {purchaseId, replaces, plan, nextPlan, status, expiresAt}: Receipt,
   {supplierId, storeToken, checkedAt}: Question,
 ): Subscription {
   const idOf = (purchase: string) =>
@@ -22,6 +22,7 @@ export function subscriptionOf(
     storeToken,
     status: ranOut ? 'expired' : status,
     expiresAt,
+    nextPlan: status === 'active' && nextPlan !== plan ? nextPlan : null,
     replaces: replaces && idOf(replaces),
     checkedAt,
   };

@@ -29,11 +29,18 @@ const columnsIn = ({
   [labels.description, 60, ({description}) => text(description)],
 ];
 
-export const exportTemplate = (
+const TEMPLATE_ROWS = 3000;
+
+/** Its code cells are blank text, or a spreadsheet would drop the zeros typed in them. */
+export function exportTemplate(
   _server: Server,
   _caller: Caller,
   {words}: {words: SheetWords},
-) => workbookOf(sheetOf(words.labels.products, columnsIn(words), []));
+) {
+  const sheet = sheetOf(words.labels.products, columnsIn(words), []);
+  const blanks = Array.from({length: TEMPLATE_ROWS}, () => [text('')]);
+  return workbookOf({...sheet, data: [...sheet.data, ...blanks]});
+}
 
 export async function exportCatalog(
   server: Server,

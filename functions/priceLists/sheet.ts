@@ -1,4 +1,5 @@
 import type {Cell, TableRow} from '../../models/priceLists/table';
+import {withoutInvisible} from '../../models/text';
 
 export interface Sheet {
   name: string;
@@ -9,16 +10,13 @@ export interface Sheet {
 export const CATALOG_SHEET = 'Caserito';
 
 const MAX_COLUMNS = 256;
-// Control and formatting characters, but for white space and the joiners of emoji.
-const INVISIBLE = /(?![\t-\r\u200c\u200d])[\p{Cc}\p{Cf}]/gu;
 
 function cellOf(value: unknown): Cell {
   if (typeof value === 'number' && Number.isFinite(value)) {
     return value;
   }
   const text = value instanceof Date ? value.toJSON()?.slice(0, 10) : value;
-  return String(text ?? '')
-    .replace(INVISIBLE, '')
+  return withoutInvisible(String(text ?? ''))
     .normalize()
     .trim();
 }

@@ -1,8 +1,10 @@
+import {RATES_DUE_HOUR_UTC} from '../../models/money/conversion';
 import type {Area} from '../core/area';
 import {fetchRates} from './fetchRates';
 
 export const ratesArea: Area = {
   actions: {},
-  // Before the markets of the Americas open.
-  schedules: {fetchRates: {cron: '0 8 * * *', run: fetchRates}},
+  schedules: {
+    fetchRates: {cron: `0 ${RATES_DUE_HOUR_UTC} * * *`, run: fetchRates},
+  },
 };

@@ -1,9 +1,5 @@
 import {findConversion, rateOf} from '../../models/money/conversion';
-import {
-  isAllIn,
-  sumByProduct,
-  type Amounts,
-} from '../../models/statistics/tally';
+import {sumByProduct, type Amounts} from '../../models/statistics/tally';
 import type {Supplier} from '../../models/suppliers/supplier';
 import {currentRates, products} from '../core/collections';
 import type {Server} from '../core/server';
@@ -44,15 +40,16 @@ async function rank(
 /** Today's rates only put sales in other currencies in order; no amount shown is converted. */
 async function readWeights(server: Server, supplier: Supplier, sales: Amounts) {
   const {localCurrency} = supplier;
-  const table = isAllIn(localCurrency, sales)
-    ? undefined
-    : (await currentRates(server).get()).data();
-  return Object.keys(sales).map(currency => ({
+  const currencies = Object.keys(sales);
+  const table =
+    currencies.length > 1 ? (await currentRates(server).get()).data() : null;
+  return currencies.map(currency => ({
     currency,
+    // With no rate, amounts in one currency still keep their order.
     rate: Number(
       rateOf(
         findConversion(currency, localCurrency, table?.rates ?? {}, supplier),
-      ),
+      ) ?? 1,
     ),
   }));
 }

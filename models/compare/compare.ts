@@ -14,25 +14,32 @@ interface Contender {
   /** The converted pack price; null when there is no rate. */
   price: Decimal | null;
   pack: Amount | null;
+  soldOut?: boolean;
 }
 
 export interface Comparison {
   /** What the ranking went by. */
   basis: Measure | 'pack';
   unitPrices: (Decimal | null)[];
-  /** The positions of the cheapest, or none if fewer than two have a price. */
+  /** The positions of the cheapest, or none if fewer than two can be ranked. */
   cheapest: number[];
   /** Against the next cheapest; null when all cost the same. */
   saving: {amount: Decimal; percent: number} | null;
 }
 
 export function compareOffers(contenders: Contender[]): Comparison {
-  const priced = contenders.flatMap(({price, pack}, position) =>
-    price === null ? [] : {price, pack, position},
+  const buyable = contenders.flatMap(({price, pack, soldOut}, position) =>
+    price === null || soldOut ? [] : {price, pack, position},
   );
-  const measures = unique(priced.map(({pack}) => pack && measureOf(pack.unit)));
-  const basis = (measures.length === 1 && measures[0]) || 'pack';
-  const ranked = priced
+  const measures = buyable.flatMap(({pack}) =>
+    pack ? measureOf(pack.unit) : [],
+  );
+  const areAlike =
+    unique(measures).length === 1 &&
+    measures.length >= Math.min(COMPARE_RANGE.min, buyable.length);
+  const basis = (areAlike && measures[0]) || 'pack';
+  const ranked = buyable
+    .filter(({pack}) => pack || basis === 'pack')
     .map(({price, pack, position}) => ({
       position,
       cost: pack && basis !== 'pack' ? unitPriceOf(price, pack) : Big(price),

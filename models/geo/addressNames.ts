@@ -30,37 +30,69 @@ export const partsOf = (address: string) =>
 const isKnown = ({byName, byShortName, regions}: PlaceIndex, name: string) =>
   byName.has(name) || byShortName.has(name) || regions.has(name);
 
-function namesAmong(index: PlaceIndex, words: string[]) {
-  const names: string[] = [];
-  for (let start = 0; start < words.length; start++) {
-    let end = Math.min(words.length, start + LONGEST_NAME_WORDS);
-    while (end > start && !isKnown(index, words.slice(start, end).join(' '))) {
-      end--;
-    }
-    if (end > start) {
-      if (
-        !JOINS_NEXT.test(words[start - 1] ?? '') &&
-        !JOINS_PREVIOUS.test(words[end] ?? '')
-      ) {
-        names.push(words.slice(start, end).join(' '));
-      }
-      start = end - 1;
-    }
-  }
-  return names;
+/** A known name, or one word of anything else. */
+interface Term {
+  text: string;
+  known: boolean;
 }
 
-/** In the order in which they were written. */
-export function placeNamesIn(index: PlaceIndex, address: string) {
+function termsOf(index: PlaceIndex, run: string) {
+  const words = withoutKind(run).match(/\S+/g) ?? [];
+  const terms: Term[] = [];
+  for (let start = 0; start < words.length;) {
+    let end = Math.min(words.length, start + LONGEST_NAME_WORDS);
+    const text = () => words.slice(start, end).join(' ');
+    while (end > start + 1 && !isKnown(index, text())) {
+      end--;
+    }
+    terms.push({
+      text: text(),
+      known:
+        isKnown(index, text()) &&
+        !JOINS_NEXT.test(words[start - 1] ?? '') &&
+        !JOINS_PREVIOUS.test(words[end] ?? ''),
+    });
+    start = end;
+  }
+  return terms;
+}
+
+const STREET: Term = {text: '', known: false};
+
+function termsBesideStreet(index: PlaceIndex, address: string) {
   const parts = partsOf(address);
   const withHouseNumber = parts.find(part => /\d/.test(part));
   return parts.flatMap(part => {
     if (index.byName.has(part)) {
-      return part;
+      return {text: part, known: true};
     }
     const rest = part.replace(NAMED_STREET, ',');
-    return (part === withHouseNumber ? rest.replace(BARE_STREET, '') : rest)
-      .split(',')
-      .flatMap(run => namesAmong(index, withoutKind(run).match(/\S+/g) ?? []));
+    return (part === withHouseNumber ? rest.replace(BARE_STREET, ',') : rest)
+      .split(/(,)/)
+      .flatMap(run => (run === ',' ? STREET : termsOf(index, run)));
   });
+}
+
+const namesAmong = (terms: Term[]) =>
+  terms.filter(term => term.known).map(term => term.text);
+
+/** In the order in which they were written. */
+export const placeNamesIn = (index: PlaceIndex, address: string) =>
+  namesAmong(termsBesideStreet(index, address));
+
+export const namesAnywhereIn = (index: PlaceIndex, address: string) =>
+  namesAmong(partsOf(address).flatMap(part => termsOf(index, part)));
+
+/** Whether a word that may be a district the table lacks comes just before `name`. */
+export function followsUnknownName(
+  index: PlaceIndex,
+  address: string,
+  name: string,
+) {
+  const terms = termsBesideStreet(index, address);
+  const before =
+    terms[terms.findIndex(each => each.known && each.text === name) - 1];
+  return (
+    !!before && !index.regions.has(before.text) && /^\D{3,}$/.test(before.text)
+  );
 }

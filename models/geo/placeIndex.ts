@@ -1,5 +1,6 @@
 import type {Place} from '../accounts/user';
 import {groupBy} from '../collections';
+import {keyOf} from '../search/words';
 import {foldText} from '../text';
 import type {Point} from './point';
 
@@ -64,6 +65,9 @@ export function indexPlaces(places: Place[]) {
     regions: new Set(all.map(entry => entry.region)),
   };
 }
+
+export const isCapital = ({name, region}: IndexedPlace) =>
+  keyOf(region) === keyOf(name);
 
 const STEPS = [-1, 0, 1];
 

@@ -46,3 +46,11 @@ const PREVIEW_LENGTH = 120;
 /** One line, cut between characters so that no emoji is halved. */
 export const previewOf = (body: string) =>
   [...body.replace(/\s+/g, ' ').trim()].slice(0, PREVIEW_LENGTH).join('');
+
+/** Whoever sends this many waits a minute. */
+export const MESSAGES_A_MINUTE = 60;
+
+/** The document `users/{id}/pauses/messages`. */
+export interface MessagePause {
+  endsAt: Instant;
+}

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type {Day, Instant} from '../time';
+import {HOUR, utcDayOf, type Day, type Instant} from '../time';
 import {roundMoney, type Decimal} from './decimal';
 
 /** Units of each currency for one US dollar, dated by the feed. */
@@ -76,3 +76,16 @@ export const rateOf = (conversion: Conversion): Decimal | null =>
   conversion.source === 'missing'
     ? null
     : Big(conversion.times).div(conversion.over).toFixed();
+
+/** Before the markets of the Americas open. */
+export const RATES_DUE_HOUR_UTC = 8;
+
+/** The day of the oldest market rate among these, if a newer one should have come. */
+export function staleRateDay(conversions: Conversion[], now: Instant) {
+  const due = utcDayOf(now - RATES_DUE_HOUR_UTC * HOUR);
+  return conversions
+    .flatMap(each =>
+      each.source === 'market' && each.date < due ? each.date : [],
+    )
+    .sort()[0];
+}

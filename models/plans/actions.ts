@@ -1,16 +1,23 @@
 import {object} from 'yup';
-import {textField} from '../fields';
+import {choiceField, textField} from '../fields';
 import type {NewPromotion} from '../promotions/schemas';
-import type {PlanChange, Subscription} from './subscription';
+import {
+  STORES,
+  type PlanChange,
+  type Store,
+  type Subscription,
+} from './subscription';
 
 const MAX_STORE_TOKEN = 2000;
 
 export const purchaseSchema = object({storeToken: textField(MAX_STORE_TOKEN)});
 
+export const phoneStoreSchema = object({store: choiceField(STORES)});
+
 export interface PlanStanding {
   /** The UUID that this account's purchases must carry. */
   accountToken: string;
-  /** False while the server has no store to ask, so that nobody pays for nothing. */
+  /** False while the server can't ask this phone's store, so that nobody pays for nothing. */
   takesPurchases: boolean;
   /** The one that sets the plan. */
   subscription: Subscription | null;
@@ -18,12 +25,10 @@ export interface PlanStanding {
   change: PlanChange | null;
 }
 
-type NoInput = Record<never, never>;
-
 export interface PlanActions {
-  readPlan: {input: NoInput; result: PlanStanding};
+  readPlan: {input: {store: Store}; result: PlanStanding};
   claimPurchase: {input: {storeToken: string}; result: Subscription};
-  dismissPlanChange: {input: NoInput; result: null};
+  dismissPlanChange: {input: Record<never, never>; result: null};
   createPromotion: {input: NewPromotion; result: null};
   endPromotion: {input: {id: string}; result: null};
 }

@@ -5,6 +5,10 @@ import {rankOf, type PaidPlan, type Plan} from './plan';
 /** How long a plan outlasts its expiry while its store gives no answer. */
 export const GRACE_HOURS = 48;
 
+export const STORES = ['play', 'appStore'] as const;
+
+export type Store = (typeof STORES)[number];
+
 export interface Subscription {
   id: string;
   supplierId: string;
@@ -14,6 +18,8 @@ export interface Subscription {
   /** A cancelled one is paid up to `expiresAt`, and won't renew. */
   status: 'active' | 'cancelled' | 'expired';
   expiresAt: Instant;
+  /** Another plan that the store will renew it as. */
+  nextPlan: PaidPlan | null;
   /** The subscription that this one took the place of. */
   replaces: string | null;
   /** When the store said all this. */

@@ -9,7 +9,7 @@ import type {Item} from './item';
 import {matchItems} from './matching';
 import {namesCase, packIn} from './packs';
 import type {Reading} from './readTable';
-import type {Remark} from './remarks';
+import {remarkOn, type Remark} from './remarks';
 import type {AddedProduct} from './schemas';
 import {oneLine} from './table';
 
@@ -130,13 +130,16 @@ export function previewImport(
     return product ? {item, product, to: changesOf(item, product, answer)} : [];
   });
   const changed = matched.filter(isChanged);
+  const stillOnSale = matched
+    .filter(({item, product}) => item.hidden && product.status === 'published')
+    .map(({item}) => remarkOn(item, 'staysPublished'));
   const suspect = changed.filter(isSuspect);
   return {
     added,
     changed: [...suspect, ...changed.filter(match => !isSuspect(match))],
     unchanged: matched.filter(match => !isChanged(match)),
     problems: inRowOrder([...reading.problems, ...problems]),
-    notes: inRowOrder([...reading.notes, ...notes]),
+    notes: inRowOrder([...reading.notes, ...notes, ...stillOnSale]),
     suspectCount: suspect.length,
     /** Products whose currency hangs on `forAll`. */
     otherCurrencyCount: matched.filter(

@@ -21,6 +21,7 @@ export type Note =
   | 'codeRepeated'
   | 'descriptionCut'
   | 'packUnclear'
+  | 'staysPublished'
   | 'totalSkipped';
 
 export interface Remark<Cause extends Problem | Note = Problem | Note> {

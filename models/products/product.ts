@@ -29,8 +29,8 @@ export interface Product {
   currency: string;
   /** In packs. */
   stock: number;
-  /** The last restock, so that a retry of it is known. */
-  restockId?: string;
+  /** So that a retry of it is known. */
+  lastRestock?: {id: string; added: number};
   photoKeys: string[];
   status: 'draft' | 'published';
   /** The server's copy of the product's scheduled or running promotion. */

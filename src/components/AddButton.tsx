@@ -36,7 +36,7 @@ export function AddButton(props: Props) {
           style={styles.scrim}
         />
       )}
-      <View style={styles.corner}>
+      <View accessibilityViewIsModal={open} style={styles.corner}>
         {open &&
           fans &&
           props.actions.map(action => (

@@ -1,9 +1,10 @@
 // The two ways in which a service becomes an RTK Query endpoint.
 import type {UnknownAction} from '@reduxjs/toolkit';
-import type {Reason} from '../../models/refusal';
+import {isReason, type Reason} from '../../models/refusal';
 import type {AppServices} from '../services/appServices';
 import type {Feed} from '../services/documents.service';
 import {inTime, isOffline, reasonOf} from '../services/failure.service';
+import type {api} from './api';
 import {serverFellSilent} from './connection/connectionSlice';
 import type {WithSession} from './session/sessionSlice';
 
@@ -14,6 +15,8 @@ interface StoreAccess {
   extra: unknown;
   getState(): unknown;
   dispatch(action: UnknownAction): unknown;
+  /** A mutation has none. */
+  queryCacheKey?: string;
 }
 
 interface CacheEntry<Value> extends StoreAccess {
@@ -39,6 +42,16 @@ const scopeOf = ({extra, getState}: StoreAccess): Scope => ({
   uid: (getState() as WithSession).session.uid ?? '',
 });
 
+/**
+ * Each return of the connection repeats the failed queries. One that is still
+ * unanswered, as when only the functions are down, must not end it again.
+ */
+function wasUnanswered({getState, queryCacheKey = ''}: StoreAccess) {
+  const {queries} = (getState() as {api: ReturnType<typeof api.reducer>}).api;
+  const earlier = queries[queryCacheKey]?.error;
+  return isReason(earlier) && isOffline(earlier);
+}
+
 export function fromService<Result, Arg = void>(
   run: (scope: Scope, arg: Arg) => Promise<Result>,
 ): NoInfer<Endpoint<Result, Arg>> {
@@ -49,7 +62,7 @@ export function fromService<Result, Arg = void>(
         return {data: ((await run(scopeOf(store), arg)) ?? null) as Result};
       } catch (thrown) {
         const error = reasonOf(thrown);
-        if (isOffline(error)) {
+        if (isOffline(error) && !wasUnanswered(store)) {
           store.dispatch(serverFellSilent());
         }
         return {error};

@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type {AppRoutes, TabName} from '../../models/routes';
+import type {AppRoutes, TabName, TabParams} from '../../models/routes';
 
 export type ScreenProps<Name extends keyof AppRoutes> = NativeStackScreenProps<
   AppRoutes,
@@ -16,5 +16,6 @@ export const useAppNavigation = () =>
 /** Closes whatever lies over the tabs, and shows one of them. */
 export function useShowTab() {
   const navigation = useAppNavigation();
-  return (screen: TabName) => navigation.popTo('Tabs', {screen});
+  return (screen: TabName, params?: TabParams) =>
+    navigation.popTo('Tabs', {screen, params});
 }

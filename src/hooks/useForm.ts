@@ -22,6 +22,8 @@ interface Options<Typed, Valid, Intent> {
   save(valid: Valid, intent: Intent): Promise<unknown>;
   /** Keeps what was typed across a restart. */
   draftKey?: string;
+  /** `initial` holds suggestions that move, such as today, so a draft keeps every field. */
+  keepsWhole?: boolean;
 }
 
 export function useForm<Typed extends object, Valid, Intent = void>({
@@ -29,6 +31,7 @@ export function useForm<Typed extends object, Valid, Intent = void>({
   initial,
   save,
   draftKey,
+  keepsWhole,
 }: Options<Typed, Valid, Intent>) {
   const {t} = useTranslation();
   const format = useFormat();
@@ -112,10 +115,10 @@ export function useForm<Typed extends object, Valid, Intent = void>({
   useEffect(() => {
     if (draftKey) {
       store.dispatch(
-        draftKept({key: draftKey, fields: draftOf(saved, values)}),
+        draftKept({key: draftKey, fields: draftOf(saved, values, keepsWhole)}),
       );
     }
-  }, [store, draftKey, saved, values]);
+  }, [store, draftKey, keepsWhole, saved, values]);
 
   const errors: Partial<Record<keyof Typed, unknown>> = errorsOf(values);
   const isValid = Object.keys(errors).length === 0;

@@ -1,5 +1,8 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo} from 'react';
 import {offerOf, type Offer} from '../../models/listings/offer';
+import {SEARCH_PAGE} from '../../models/listings/search';
+import {MINUTE} from '../../models/time';
 import type {Loadable} from '../components/Loaded';
 import {useAccount} from '../context/accountContext';
 import {offerOpened} from '../features/explore/exploreSlice';
@@ -9,14 +12,21 @@ import {bothLoaded, useLoadable} from './useLoadable';
 import {useOnReturn} from './useOnReturn';
 import {useMarketRates, useSupplier} from './useSuppliers';
 
-/** Today's offers for these products, read again on each return to the screen. */
+/** Today's offers for these products, read again on each return, and a page a minute while in front. */
 export function useOffers(
   productIds: string[],
   currency: string,
   storeAs?: string,
 ) {
+  const pageCount = Math.ceil(productIds.length / SEARCH_PAGE);
   const offers = useLoadable(
-    useOffersQuery({productIds, currency}, {refetchOnMountOrArgChange: true}),
+    useOffersQuery(
+      {productIds, currency},
+      {
+        refetchOnMountOrArgChange: true,
+        pollingInterval: useIsFocused() ? pageCount * MINUTE : 0,
+      },
+    ),
     storeAs && `${storeAs}/${currency}`,
   );
   useOnReturn(offers.retry);

@@ -1,5 +1,9 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import type {PropsWithChildren} from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+} from '@react-navigation/native';
+import {useState, type PropsWithChildren} from 'react';
 import {AccountContext} from '../context/accountContext';
 import {useLook} from '../context/lookContext';
 import {selectRole} from '../features/session/sessionSlice';
@@ -14,7 +18,12 @@ import {SignedOutStack} from './auth/stack';
 import {BuyerStack} from './buyer/stack';
 import {SupplierStack} from './supplier/stack';
 
-function ThemedNavigation({children}: PropsWithChildren) {
+const ON_BUSINESS_SETUP = {routes: [{name: 'Tabs'}, {name: 'BusinessSetup'}]};
+
+function ThemedNavigation({
+  children,
+  start,
+}: PropsWithChildren<{start?: InitialState}>) {
   const {dark, colors} = useLook();
   const theme = {
     ...DefaultTheme,
@@ -22,7 +31,10 @@ function ThemedNavigation({children}: PropsWithChildren) {
     colors: {...colors, notification: colors.dangerFill},
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      theme={theme}
+      initialState={start}
+      documentTitle={{enabled: false}}>
       {children}
     </NavigationContainer>
   );
@@ -39,6 +51,9 @@ export function RootNavigator() {
   useBackgroundWork();
   const {uid, user, unregistered} = useAppSelector(state => state.session);
   const role = useAppSelector(selectRole);
+  // Who said, while registering, that they sell.
+  const [sellerId, setSellerId] = useState<string | null>(null);
+  const sells = sellerId === uid && !user?.roles.includes('supplier');
 
   if (!uid) {
     return (
@@ -48,12 +63,21 @@ export function RootNavigator() {
     );
   }
   if (!user) {
-    return unregistered ? <RegisterScreen /> : <OpeningScreen />;
+    return unregistered ? (
+      <RegisterScreen
+        sells={sells}
+        onSells={does => setSellerId(does ? uid : null)}
+      />
+    ) : (
+      <OpeningScreen />
+    );
   }
   return (
     <AccountContext key={uid} value={user}>
       <AccountUpkeep />
-      <ThemedNavigation key={role}>
+      <ThemedNavigation
+        key={role}
+        start={sells ? ON_BUSINESS_SETUP : undefined}>
         {role === 'buyer' ? <BuyerStack /> : <SupplierStack />}
       </ThemedNavigation>
     </AccountContext>

@@ -2,8 +2,11 @@ import type {Point} from '../../models/geo/point';
 
 export const POSITION_TIMEOUT_MS = 8000;
 
+/** `exact` uses GPS, which is slow or silent indoors. */
+export type Precision = 'rough' | 'exact';
+
 export type PositionOutcome =
-  | {status: 'found'; point: Point}
+  | {status: 'found'; point: Point; withinMetres: number}
   /** `unavailable` covers location that is switched off or too slow. */
   | {status: 'refused' | 'unavailable'};
 
@@ -11,5 +14,5 @@ export interface LocationSource {
   /** Whether `readPosition` would run without a question to the user. */
   isAllowed(): Promise<boolean>;
   /** Asks for permission if need be, reads once, and never rejects. */
-  readPosition(): Promise<PositionOutcome>;
+  readPosition(precision: Precision): Promise<PositionOutcome>;
 }

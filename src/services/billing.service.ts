@@ -8,7 +8,7 @@ const CANCEL_LINKS = {
   appStore: 'https://apps.apple.com/account/subscriptions',
 };
 
-const thisStore = () => (Platform.OS === 'ios' ? 'appStore' : 'play');
+export const thisStore = () => (Platform.OS === 'ios' ? 'appStore' : 'play');
 
 function storeOf(subscription: Subscription | null | undefined) {
   const {store} = splitToken(subscription?.storeToken ?? '');

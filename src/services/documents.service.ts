@@ -1,5 +1,6 @@
 import {
   collection,
+  doc,
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
@@ -94,17 +95,23 @@ export const watchOne =
       onError,
     );
 
+/** Among documents that are `neverEdited`, one that this phone is adding holds up no other. */
 export const watchAll =
   <Model, Fields extends DocumentData>(
     query: Query<Model, Fields>,
+    {neverEdited = false} = {},
   ): Feed<Model[]> =>
   (onValue, onError) =>
     onSnapshot(
       query,
       CONFIRMATIONS,
-      snapshot => {
-        if (isConfirmed(snapshot.metadata)) {
-          onValue(snapshot.docs.map(each => each.data()));
+      ({metadata, docs}) => {
+        if (neverEdited ? !metadata.fromCache : isConfirmed(metadata)) {
+          onValue(
+            docs
+              .filter(each => !each.metadata.hasPendingWrites)
+              .map(each => each.data()),
+          );
         }
       },
       onError,
@@ -145,4 +152,24 @@ export const updateNow = <Model, Fields extends DocumentData>(
 ) =>
   transact(backend, async transaction => {
     transaction.update(reference, changes);
+  });
+
+interface AccountMark {
+  otherId: string;
+}
+
+/** Sets or clears a favourite or a block, now or never. */
+export const markAccount = (
+  backend: Backend,
+  marks: CollectionReference<AccountMark, Stored<AccountMark>>,
+  otherId: string,
+  marked: boolean,
+) =>
+  transact(backend, async transaction => {
+    const mark = doc(marks, otherId);
+    if (marked) {
+      transaction.set(mark, {otherId});
+    } else {
+      transaction.delete(mark);
+    }
   });

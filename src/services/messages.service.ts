@@ -1,5 +1,4 @@
 import {
-  deleteDoc,
   doc,
   documentId,
   limit,
@@ -15,6 +14,7 @@ import {
   otherIdOf,
   threadIdOf,
   type Message,
+  type MessagePause,
   type Pair,
   type ReadMark,
   type Thread,
@@ -23,6 +23,7 @@ import {Refusal} from '../../models/refusal';
 import type {Backend} from './backend.service';
 import {
   collectionOf,
+  markAccount,
   readOne,
   watchAll,
   watchOne,
@@ -58,6 +59,7 @@ export const watchMessages = (backend: Backend, pair: Pair, count: number) =>
       orderBy('sentAt', 'desc'),
       limit(count),
     ),
+    {neverEdited: true},
   );
 
 /** One summary or none. A query, since the rules deny a `get` of a missing one. */
@@ -138,7 +140,17 @@ export async function sendMessage(
     }),
   ).catch(nullIfDenied);
   if (!(await readOne(reference).catch(nullIfDenied))) {
-    throw new Refusal('messages.refusals.notDelivered');
+    const pause = await readOne(
+      doc(
+        collectionOf<MessagePause>(backend, `users/${senderId}/pauses`),
+        'messages',
+      ),
+    );
+    throw new Refusal(
+      pause && pause.endsAt > Date.now()
+        ? 'common.refusals.tooOften'
+        : 'messages.refusals.notDelivered',
+    );
   }
 }
 
@@ -159,12 +171,9 @@ export const markRead = (
 export const watchBlock = (backend: Backend, uid: string, otherId: string) =>
   watchAll(query(blocks(backend, uid), where(documentId(), '==', otherId)));
 
-export function setBlock(
+export const setBlock = (
   backend: Backend,
   uid: string,
   otherId: string,
   blocked: boolean,
-) {
-  const reference = doc(blocks(backend, uid), otherId);
-  return inTime(blocked ? setDoc(reference, {otherId}) : deleteDoc(reference));
-}
+) => markAccount(backend, blocks(backend, uid), otherId, blocked);

@@ -125,7 +125,7 @@ export const changeProducts = (backend: Backend, changes: ProductChange[]) =>
 export interface Restock {
   productId: string;
   added: number;
-  /** The same on a retry, so that it adds once. */
+  /** The same on a retry, which then takes the place of the earlier try. */
   restockId: string;
 }
 
@@ -139,11 +139,11 @@ export const restock = (
     if (!product) {
       throw new Refusal('common.refusals.notFound');
     }
-    if (product.restockId !== restockId) {
-      transaction.update(reference, {
-        stock: product.stock + added,
-        restockId,
-        updatedAt: serverTimestamp(),
-      });
-    }
+    const {stock, lastRestock} = product;
+    const addedBefore = lastRestock?.id === restockId ? lastRestock.added : 0;
+    transaction.update(reference, {
+      stock: Math.max(0, stock - addedBefore + added),
+      lastRestock: {id: restockId, added},
+      updatedAt: serverTimestamp(),
+    });
   });

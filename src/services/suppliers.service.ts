@@ -1,11 +1,4 @@
-import {
-  deleteDoc,
-  doc,
-  limit,
-  query,
-  serverTimestamp,
-  setDoc,
-} from 'firebase/firestore';
+import {doc, limit, query, serverTimestamp} from 'firebase/firestore';
 import type {Business} from '../../models/suppliers/business';
 import type {RateChoice} from '../../models/suppliers/customRate';
 import {MAX_FAVOURITES} from '../../models/suppliers/supplier';
@@ -14,6 +7,7 @@ import {SECOND} from '../../models/time';
 import type {Backend} from './backend.service';
 import {
   collectionOf,
+  markAccount,
   readOne,
   suppliers,
   updateNow,
@@ -21,7 +15,7 @@ import {
   watchOne,
   type Feed,
 } from './documents.service';
-import {inTime, isDenied} from './failure.service';
+import {isDenied} from './failure.service';
 
 const ASK_AGAIN_MS = 15 * SECOND;
 
@@ -96,12 +90,9 @@ export const watchFavourites =
       onError,
     );
 
-export function setFavourite(
+export const setFavourite = (
   backend: Backend,
   uid: string,
   otherId: string,
   favourite: boolean,
-) {
-  const mark = doc(favourites(backend, uid), otherId);
-  return inTime(favourite ? setDoc(mark, {otherId}) : deleteDoc(mark));
-}
+) => markAccount(backend, favourites(backend, uid), otherId, favourite);

@@ -154,7 +154,9 @@ test.each(['in one go', 'after being interrupted'])(
   'a deletion leaves no trace %s',
   async how => {
     const removed = new Set();
+    const now = Date.now();
     const server = isolatedServer({
+      now: () => now,
       media: {remove: async key => removed.add(key)},
     });
     const {owner, customer, wholesaler, own, bought, trade, secrets} =

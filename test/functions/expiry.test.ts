@@ -40,11 +40,17 @@ const UNTOUCHED = {plan: 'gold', drafts: [], promoted: true};
 
 test.each([
   ['the schedule', settleDuePlans],
-  ['opening the app', (server, supplier) => act(server, supplier, 'readPlan')],
+  [
+    'opening the app',
+    (server, supplier) => act(server, supplier, 'readPlan', {store: 'play'}),
+  ],
   [
     'both at once',
     (server, supplier) =>
-      Promise.all([settleDuePlans(server), act(server, supplier, 'readPlan')]),
+      Promise.all([
+        settleDuePlans(server),
+        act(server, supplier, 'readPlan', {store: 'play'}),
+      ]),
   ],
 ])(
   '%s ends an expired plan, and the supplier is told until they dismiss it',
@@ -69,7 +75,9 @@ test.each([
       endedBy: 'plan',
       endsAt: expiresAt,
     });
-    expect((await act(server, supplier, 'readPlan')).change).toEqual({
+    expect(
+      (await act(server, supplier, 'readPlan', {store: 'play'})).change,
+    ).toEqual({
       from: 'gold',
       to: 'free',
       unpublished: 10,
@@ -78,7 +86,9 @@ test.each([
 
     await act(server, supplier, 'dismissPlanChange');
     await act(server, supplier, 'dismissPlanChange');
-    expect((await act(server, supplier, 'readPlan')).change).toBeNull();
+    expect(
+      (await act(server, supplier, 'readPlan', {store: 'play'})).change,
+    ).toBeNull();
   },
 );
 
@@ -106,7 +116,10 @@ test('a store outage gets 48 hours, and the plan comes back with the store', asy
   server.receipts = localReceipts;
   await settleDuePlans(server);
   expect((await state()).plan).toBe('gold');
-  expect((await act(server, supplier, 'readPlan')).change.unpublished).toBe(10);
+  expect(
+    (await act(server, supplier, 'readPlan', {store: 'play'})).change
+      .unpublished,
+  ).toBe(10);
 });
 
 test('Diamond to Gold trims to 300 and keeps promotions', async () => {
@@ -141,7 +154,9 @@ test('a run that is cut off after its first batch is resumed by the next', async
     drafts: oldest(230),
     promoted: false,
   });
-  expect((await act(server, supplier, 'readPlan')).change).toMatchObject({
+  expect(
+    (await act(server, supplier, 'readPlan', {store: 'play'})).change,
+  ).toMatchObject({
     unpublished: 230,
     promotionsEnded: 1,
   });
@@ -155,4 +170,19 @@ test('paid figures end at the expiry, before any schedule has run', async () => 
   expect(
     await refusalOf(act(server, supplier, 'readDashboard', {period: 'year'})),
   ).toEqual({code: 'plans.refusals.needsPaidPlan'});
+});
+
+test('a step down is told from the plan just left, though an older one was never dismissed', async () => {
+  const {server, supplier, expiresAt} = await business('gold', 1, {
+    renews: false,
+  });
+  server.setTime(expiresAt);
+  await settleDuePlans(server);
+  for (const plan of ['diamond', 'gold']) {
+    server.advance(HOUR);
+    await grantLocalPlan(server, supplier, plan);
+  }
+  expect(
+    (await act(server, supplier, 'readPlan', {store: 'play'})).change,
+  ).toMatchObject({from: 'diamond', to: 'gold'});
 });

@@ -5,7 +5,7 @@ import {
   syncAllThreads,
   threads,
 } from '../../functions/messages/threads';
-import {MAX_BODY} from '../../models/messages/message';
+import {MAX_BODY, MESSAGES_A_MINUTE} from '../../models/messages/message';
 import {
   markRead,
   sendMessage,
@@ -202,4 +202,25 @@ describe('a report', () => {
     );
     expect(await filed()).toEqual([]);
   });
+});
+
+test('a flood pauses its sender, and nobody else, until the pause ends', async () => {
+  const send = async sender =>
+    sendMessage(await backendOf(server, sender), aMessage(pair, sender, 'Hi'));
+  const [earlier] = await Promise.all(
+    Array.from({length: MESSAGES_A_MINUTE - 1}, () =>
+      addMessage(server, pair, buyer, 'Hi'),
+    ),
+  );
+  await fire(earlier);
+  await send(buyer);
+  await fire(earlier);
+  expect((await refusalOf(send(buyer))).code).toBe('common.refusals.tooOften');
+  await send(supplier);
+
+  await server.db
+    .doc(`users/${buyer.id}/pauses/messages`)
+    .update({endsAt: new Date(0)});
+  await send(buyer);
+  expect(await storedBodies(server, pair)).toHaveLength(MESSAGES_A_MINUTE + 2);
 });

@@ -125,12 +125,17 @@ test('an edit never writes over stock that moved since it was seen', async () =>
   });
 });
 
-test('a retried restock adds once, and two phones’ restocks both count', async () => {
+test('a retried restock adds its last amount once, and two phones’ restocks both count', async () => {
   const supplier = await addSupplier(server);
   const backend = await backendOf(server, supplier);
   const product = await addProduct(server, supplier, {stock: 12});
-  for (const restockId of ['first', 'first', 'second']) {
-    await restock(backend, {productId: product.id, added: 10, restockId});
+  for (const [restockId, added, stock] of [
+    ['first', 10, 22],
+    ['first', 10, 22],
+    ['first', 24, 36],
+    ['second', 10, 46],
+  ]) {
+    await restock(backend, {productId: product.id, added, restockId});
+    expect(await stored(products(server), product)).toMatchObject({stock});
   }
-  expect((await stored(products(server), product)).stock).toBe(32);
 });

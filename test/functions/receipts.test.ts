@@ -21,7 +21,7 @@ beforeEach(async () => {
   server = serverAt(START);
   configure({});
   supplier = await addSupplier(server);
-  ({accountToken} = await act(server, supplier, 'readPlan'));
+  ({accountToken} = await act(server, supplier, 'readPlan', {store: 'play'}));
 });
 afterEach(() => stores.close());
 
@@ -90,12 +90,12 @@ test('a purchase counts only for the account whose UUID it carries', async () =>
   stores.play.unmarked = onPlay({externalAccountIdentifiers: undefined});
   expect(await refusalTo('play:one', other)).toBe('otherAccount');
   expect(await refusalTo('play:unmarked', other)).toBe('otherAccount');
-  expect((await act(server, other, 'readPlan')).accountToken).not.toBe(
-    accountToken,
-  );
-  expect((await act(server, supplier, 'readPlan')).accountToken).toBe(
-    accountToken,
-  );
+  expect(
+    (await act(server, other, 'readPlan', {store: 'play'})).accountToken,
+  ).not.toBe(accountToken);
+  expect(
+    (await act(server, supplier, 'readPlan', {store: 'play'})).accountToken,
+  ).toBe(accountToken);
   expect(await refusalTo('play:one', other)).toBe('otherAccount');
   expect([await planOf(other), acknowledgements()]).toEqual(['free', []]);
 });
@@ -114,11 +114,33 @@ test('unconfigured, the server refuses every token, and configured, a local one'
   for (const token of [local, 'play:one', 'appStore:1']) {
     expect(await refusalTo(token)).toBe('purchasesUnavailable');
   }
-  expect(await act(server, supplier, 'readPlan')).toMatchObject({
+  expect(
+    await act(server, supplier, 'readPlan', {store: 'play'}),
+  ).toMatchObject({
     takesPurchases: false,
     subscription: null,
   });
   expect(stores.paths).toEqual([]);
+});
+
+test('a phone is offered plans only if its own store can be asked', async () => {
+  configure({APP_STORE_KEY_ID: ''});
+  const isOpen = async store =>
+    (await act(server, supplier, 'readPlan', {store})).takesPurchases;
+  expect([await isOpen('play'), await isOpen('appStore')]).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('a plan cancelled in one store soon shows so on a phone of the other', async () => {
+  stores.play.one = onPlay();
+  await claim('play:one');
+  stores.play.one = onPlay({state: 'CANCELED'});
+  server.advance(2 * MINUTE);
+  expect(
+    await act(server, supplier, 'readPlan', {store: 'appStore'}),
+  ).toMatchObject({subscription: {status: 'cancelled'}});
 });
 
 test('a malformed token is refused without asking a store', async () => {
@@ -210,7 +232,7 @@ describe('Google Play', () => {
     stores.play.one = onPlay({
       lineItems: [diamond, {...item('gold'), expiryTime: undefined}],
     });
-    await claim('play:one');
+    expect((await claim('play:one')).nextPlan).toBe('gold');
     expect(await planOf()).toBe('diamond');
 
     stores.play.one.lineItems = [diamond, item('gold', PAID_UNTIL + 30 * DAY)];
@@ -285,6 +307,17 @@ describe('the App Store', () => {
     expect(await planOf()).toBe(plan);
   });
 
+  test.each([
+    ['plan.diamond', 'gold'],
+    ['plan.gold', null],
+  ])('%s that renews as Gold has %s next', async (productId, nextPlan) => {
+    stores.Production[1] = onAppStore({
+      productId,
+      renewal: {autoRenewProductId: 'plan.gold'},
+    });
+    expect(await claim('appStore:1')).toMatchObject({nextPlan});
+  });
+
   test("another app's purchase is unknown", async () => {
     stores.Production[1] = onAppStore({bundleId: 'app.other'});
     expect(await refusalTo('appStore:1')).toBe('unknownPurchase');
@@ -311,7 +344,7 @@ describe('the App Store', () => {
     stores.Production[1] = onAppStore();
     await claim('appStore:1');
     stores.Production[1].appAccountToken = (
-      await act(server, other, 'readPlan')
+      await act(server, other, 'readPlan', {store: 'play'})
     ).accountToken;
     await claim('appStore:1', other);
     server.advance(DAY);

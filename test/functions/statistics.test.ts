@@ -215,6 +215,19 @@ test('currencies stay apart, with no rate and after a change of currency', async
   expect(paid.changes).toMatchObject({sales: null, fulfilled: 200});
 });
 
+test('top products keep their order when their currency has no rate', async () => {
+  const salt = await addProduct(server, supplier, {
+    name: 'Salt',
+    price: '73.50',
+  });
+  await sell([[oil, 1]], 1, {rate: null});
+  await sell([[salt, 1]], 1, {rate: null});
+  expect((await dashboard()).topProducts).toMatchObject([
+    {name: 'Salt', share: 1},
+    {name: 'Oil', share: expect.closeTo(0.1)},
+  ]);
+});
+
 test("a view counts once a buyer, product and day, and never the owner's or a draft's", async () => {
   const another = await addUser(server);
   const draft = await addProduct(server, supplier, {status: 'draft'});

@@ -4,7 +4,11 @@ import {checkMultiple, requestMultiple} from 'react-native-permissions';
 import {deviceLocation} from '../../native/deviceLocation';
 import {POSITION_TIMEOUT_MS} from '../../src/ports/location';
 
-const FOUND = {status: 'found', point: {lat: -12.12, lng: -77.03}};
+const FOUND = {
+  status: 'found',
+  point: {lat: -12.12, lng: -77.03},
+  withinMetres: 30,
+};
 const read = jest.spyOn(Geolocation, 'getCurrentPosition');
 
 const answering = status => async permissions =>
@@ -16,7 +20,7 @@ beforeEach(() => {
   read
     .mockReset()
     .mockImplementation(found =>
-      found({coords: {latitude: -12.12, longitude: -77.03}}),
+      found({coords: {latitude: -12.12, longitude: -77.03, accuracy: 30}}),
     );
 });
 
@@ -24,11 +28,21 @@ test('asks for permission, then reads once within a time limit', async () => {
   expect(await deviceLocation.isAllowed()).toBe(false);
   expect(requestMultiple).not.toHaveBeenCalled();
 
-  expect(await deviceLocation.readPosition()).toEqual(FOUND);
+  expect(await deviceLocation.readPosition('rough')).toEqual(FOUND);
   for (const permission of requestMultiple.mock.lastCall[0]) {
     expect(permission).toMatch(new RegExp(`^${Platform.OS}.*LOCATION`));
   }
   expect(read.mock.lastCall[2].timeout).toBe(POSITION_TIMEOUT_MS);
+});
+
+test('only an exact position switches GPS on, and it is never an old one', async () => {
+  await deviceLocation.readPosition('rough');
+  expect(read.mock.lastCall[2].enableHighAccuracy).toBe(false);
+  await deviceLocation.readPosition('exact');
+  expect(read.mock.lastCall[2]).toMatchObject({
+    enableHighAccuracy: true,
+    maximumAge: 0,
+  });
 });
 
 test('an approximate position is enough, and is not asked about again', async () => {
@@ -37,13 +51,15 @@ test('an approximate position is enough, and is not asked about again', async ()
     'android.permission.ACCESS_FINE_LOCATION': 'denied',
   });
   expect(await deviceLocation.isAllowed()).toBe(true);
-  expect(await deviceLocation.readPosition()).toEqual(FOUND);
+  expect(await deviceLocation.readPosition('rough')).toEqual(FOUND);
   expect(requestMultiple).not.toHaveBeenCalled();
 });
 
 test.each(['denied', 'blocked'])('%s is a refusal', async status => {
   requestMultiple.mockImplementation(answering(status));
-  expect(await deviceLocation.readPosition()).toEqual({status: 'refused'});
+  expect(await deviceLocation.readPosition('rough')).toEqual({
+    status: 'refused',
+  });
   expect(read).not.toHaveBeenCalled();
 });
 
@@ -53,12 +69,14 @@ test.each([
   ['TIMEOUT', 'unavailable'],
 ])('%s ends as %s', async (error, status) => {
   read.mockImplementation((_, fail) => fail({code: PositionError[error]}));
-  expect(await deviceLocation.readPosition()).toEqual({status});
+  expect(await deviceLocation.readPosition('rough')).toEqual({status});
 });
 
 test('never rejects', async () => {
   checkMultiple.mockRejectedValue(new Error('No activity'));
   requestMultiple.mockRejectedValue(new Error('No activity'));
   expect(await deviceLocation.isAllowed()).toBe(false);
-  expect(await deviceLocation.readPosition()).toEqual({status: 'unavailable'});
+  expect(await deviceLocation.readPosition('rough')).toEqual({
+    status: 'unavailable',
+  });
 });

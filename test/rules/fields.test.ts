@@ -116,6 +116,7 @@ describe("a product's owner", () => {
     {price: '9999999.00'},
     {stock: 0},
     {pack: null},
+    {lastRestock: {id: 'one', added: 10}},
     {photoKeys: photos(6)},
   ])('may write %j', async change => {
     expect(await may(change)).toBe(true);
@@ -126,6 +127,8 @@ describe("a product's owner", () => {
     {promotion: {discountPct: 50, startsAt: 0, endsAt: 9e12}},
     {createdAt: now},
     {updatedAt: new Date(0)},
+    {lastRestock: {id: long(37), added: 10}},
+    {lastRestock: {id: 'one', added: 10, plan: 'gold'}},
     ...['0.00', '9999999.01', '1.5', '-1.00', '1,50', 10].map(price => ({
       price,
     })),

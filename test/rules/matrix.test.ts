@@ -58,6 +58,11 @@ const COLLECTIONS = [
     change: {readCount: 2},
     allowed: {...readBy(OWNER), create: OWNER, update: OWNER},
   },
+  {
+    ...serverOnly('users/owner/pauses/messages', []),
+    model: {endsAt: 1},
+    allowed: {get: OWNER},
+  },
   mark('blocks'),
   mark('favourites'),
   {
@@ -106,7 +111,11 @@ const COLLECTIONS = [
   ...[
     'deletionRequests/owner',
     'reports/one',
-    'suppliers/owner/statistics/2027-01',
+    'suppliers/owner/billing/account',
+    'suppliers/owner/statistics/current',
+    'suppliers/owner/statistics/sales0/years/2027',
+    'suppliers/owner/statistics/views/sheets/2027-01',
+    'users/owner/viewMarks/recent',
     'suppliers/owner/locks/catalog',
     'users/owner/quotas/sendRequest',
     'anything/else',

@@ -14,3 +14,13 @@ test('a restored draft keeps what was typed, but not over a field that has chang
     price: '5.00',
   });
 });
+
+test('a whole draft keeps its days when the suggested ones have moved on', () => {
+  const suggested = {pct: '', first: '2027-03-10', last: '2027-03-16'};
+  const typed = {...suggested, pct: '30', first: '2027-03-15'};
+  const nextDay = {pct: '', first: '2027-03-11', last: '2027-03-17'};
+  expect(withDraft(nextDay, draftOf(suggested, typed, true))).toEqual(typed);
+  expect(withDraft(nextDay, draftOf(suggested, suggested, true))).toEqual(
+    nextDay,
+  );
+});

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {compareOffers} from '../../models/compare/compare';
 import {offerOf, quoteOffer} from '../../models/listings/offer';
 import {sortCheapestFirst} from '../../models/listings/search';
+import {staleRateDay} from '../../models/money/conversion';
 import {
   lowestOf,
   MAX_PRICE_POINTS,
@@ -181,4 +182,25 @@ describe('price history', () => {
       withPrice(history, {...product, currency: 'PEN'}, 101 * DAY).points,
     ).toHaveLength(1);
   });
+});
+
+test('a product with no pack size or no stock is left out of the ranking', () => {
+  expect(
+    compareOffers([
+      {price: '4.50', pack: pack('1', 'kg')},
+      {price: '180.00', pack: pack('50', 'kg')},
+      {price: '2.00', pack: null},
+      {price: '1.00', pack: pack('1', 'kg'), soldOut: true},
+    ]),
+  ).toMatchObject({basis: 'kg', cheapest: [1], saving: {amount: '0.90'}});
+});
+
+test('a market rate is stale once the next day’s is due', () => {
+  const conversions = [
+    {source: 'supplier'},
+    {source: 'market', date: '2027-03-09'},
+  ];
+  const at = time => staleRateDay(conversions, Date.parse(time));
+  expect(at('2027-03-10T07:59Z')).toBeUndefined();
+  expect(at('2027-03-10T08:00Z')).toBe('2027-03-09');
 });

@@ -1,8 +1,5 @@
-import {
-  locateAddress,
-  searchPlaces,
-  surePlace,
-} from '../../models/geo/placeSearch';
+import {locateAddress, surePlace} from '../../models/geo/locateAddress';
+import {searchPlaces} from '../../models/geo/placeSearch';
 import {distanceKm} from '../../models/geo/point';
 import {loadPlaces} from '../../src/services/places.service';
 import {LIMA} from '../support/samples';
@@ -88,14 +85,50 @@ test.each([
   ['Comas', undefined],
   ['Av. Sucre 500, Pueblo Libre', undefined],
   ['Jr. Junín 200, Comas', undefined],
-  ['Comas, Lima', 'Lima'],
-  ['Pueblo Libre, Lima', 'Lima'],
+  ['Comas, Lima', undefined],
+  ['Av. Pachacútec 3000, Villa El Salvador, Lima', undefined],
+  ['Av. Nicolás Ayllón 5000 Ate Lima', undefined],
+  ['Av. Larco Miraflores Lima', undefined],
+  ['Bodega Central, Jr. Puno 300, Lima', 'Lima'],
+  ['Av. Larco 345 int. B, Miraflores, Perú', 'Miraflores'],
+  ['Lima, Miraflores, Av. Larco 345', 'Miraflores'],
+  ['Jr. Grau 100, Sicuani, Cusco', 'Sicuani'],
   ['Comas, Junín', 'Comas'],
   ['Av. Grau 300, Huacho, Lima', 'Huacho'],
   ['Av. El Sol 100, Cusco', 'Cusco'],
   ['Miraflores', 'Miraflores'],
 ])('from Lima, "%s" is taken unasked as %s', async (address, name) => {
   expect(surePlace(await loadPlaces('PE'), address, LIMA)?.name).toBe(name);
+});
+
+test.each([
+  [
+    'PE',
+    'San Vicente de Cañete',
+    'Jr. Grau 100, Cañete, Lima',
+    'San Vicente de Cañete',
+  ],
+  ['PE', 'Chincha Alta', 'Av. Benavides 100, Chincha, Ica', undefined],
+  ['PE', 'Nazca', 'Jr. Bolognesi 100, Nasca, Ica', undefined],
+  ['PE', 'Nazca', 'Jr. Bolognesi 100, Nazca, Ica', 'Nazca'],
+  ['VE', 'Caracas', 'Caracas, Edo. Miranda', 'Caracas'],
+  ['VE', 'Caracas', 'Petare, Municipio Sucre, Caracas', 'Petare'],
+])(
+  'a region is not taken for the town of its name: in %s, from %s, "%s" is %s',
+  async (country, home, address, name) => {
+    const index = await loadPlaces(country);
+    const {place} = index.all.find(each => each.place.name === home);
+    expect(surePlace(index, address, place)?.name).toBe(name);
+  },
+);
+
+test.each([
+  ['Av. Río de Janeiro, Las Mercedes, Caracas 1060, Miranda', 'Caracas'],
+  ['Av. Urdaneta Caracas', 'Caracas'],
+  ['Av. Francisco de Miranda Chacao Caracas', 'Chacao'],
+])('from Caracas, "%s" suggests %s', async (address, name) => {
+  const places = await locate(address, {lat: 10.49, lng: -66.88}, 'VE');
+  expect(places.map(place => place.name)).toEqual([name]);
 });
 
 test('suggestions put the nearest namesake first, and follow the typing', async () => {

@@ -179,3 +179,19 @@ test('whatever was imported before, importing a list twice changes nothing the s
     {seed: 6, numRuns: 1500},
   );
 });
+
+test('a stored name with an invisible character is still the same product', () => {
+  const catalog = [product('a', '', 'Arroz\u200b extra')];
+  expect(preview(catalog, [HEADER, '|Arroz extra|11'])).toMatchObject({
+    added: [],
+    changed: {a: {price: '11.00'}},
+  });
+});
+
+test('a row marked as not published says that its product stays on sale', () => {
+  const {result} = preview(
+    [product('a', '', 'Rice', {status: 'published'})],
+    ['Name|Price|Published', 'Rice|10|No'],
+  );
+  expect(result.notes).toMatchObject([{row: 2, cause: 'staysPublished'}]);
+});

@@ -40,6 +40,7 @@ interface TransactionInfo {
 
 interface RenewalInfo {
   autoRenewStatus: 0 | 1;
+  autoRenewProductId: string;
   gracePeriodExpiresDate?: number;
 }
 
@@ -94,6 +95,7 @@ function receiptOf(
     purchaseId: last.originalTransactionId,
     replaces: null,
     plan,
+    nextPlan: plans.get(renewal.autoRenewProductId) ?? null,
     status: last.status === ACTIVE || inGrace ? granted : 'expired',
     expiresAt:
       (inGrace && renewal.gracePeriodExpiresDate) || bought.expiresDate,

@@ -85,6 +85,7 @@ export const googlePlay =
 
     const {productId, ...term} = latest;
     const {linkedPurchaseToken} = purchase;
+    const next = purchase.lineItems.find(item => !item.expiryTime);
     const status = statusOf(state, purchase);
     const identifiers =
       purchase.externalAccountIdentifiers ??
@@ -103,6 +104,7 @@ export const googlePlay =
     }
     return {
       ...term,
+      nextPlan: (next && plans.get(next.productId)) ?? null,
       status,
       purchaseId: token,
       replaces: linkedPurchaseToken ?? null,

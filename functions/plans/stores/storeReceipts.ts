@@ -1,4 +1,4 @@
-import {splitToken} from '../../../models/plans/subscription';
+import {splitToken, STORES} from '../../../models/plans/subscription';
 import {Refusal} from '../../../models/refusal';
 import type {ReceiptChecker} from '../receiptChecker';
 import {appStore} from './appStore';
@@ -74,6 +74,7 @@ export function storeReceipts(
   }
 
   return {
+    stores: STORES.filter(store => stores.has(store)),
     reviewerIds: settings.REVIEW_ACCOUNT_IDS?.match(/[^\s,]+/g) ?? [],
     async check(storeToken, now) {
       const {store, reference} = splitToken(storeToken);

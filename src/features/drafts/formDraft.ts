@@ -1,11 +1,16 @@
 import {changedFields} from '../../../models/collections';
 
-/** A form's changed fields, with what each held before it was changed. */
-export function draftOf<Typed extends object>(saved: Typed, typed: Typed) {
+/** A changed form: the `whole` of it, or its changed fields with what each held before. */
+export function draftOf<Typed extends object>(
+  saved: Typed,
+  typed: Typed,
+  whole = false,
+) {
   const changes = changedFields(saved, typed);
-  return Object.keys(changes).length > 0
-    ? {...changes, typedOver: changedFields(typed, saved)}
-    : {};
+  if (Object.keys(changes).length === 0) {
+    return {};
+  }
+  return whole ? typed : {...changes, typedOver: changedFields(typed, saved)};
 }
 
 /** Leaves out any field that has since changed elsewhere, such as a stock that was sold from. */

@@ -1,6 +1,6 @@
 import type {Supplier} from '../../../models/suppliers/supplier';
 import {callAction} from '../../services/actions.service';
-import {askStore} from '../../services/billing.service';
+import {askStore, thisStore} from '../../services/billing.service';
 import {inTime} from '../../services/failure.service';
 import {api} from '../api';
 import {fromService} from '../endpoints';
@@ -16,7 +16,7 @@ export const plansApi = api
     endpoints: build => ({
       planStanding: build.query({
         ...fromService(({backend}, _: Occasion) =>
-          callAction(backend, 'readPlan', {}),
+          callAction(backend, 'readPlan', {store: thisStore()}),
         ),
         providesTags: ['PlanStanding'],
         keepUnusedDataFor: 0,

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Place} from '../../../models/accounts/user';
 import type {Point} from '../../../models/geo/point';
-import type {PositionOutcome} from '../../ports/location';
+import type {PositionOutcome, Precision} from '../../ports/location';
 import type {Thunk} from '../thunk';
 
 interface Position {
@@ -38,10 +38,11 @@ export const {placeChosen} = positionSlice.actions;
 
 /** Asks for permission if need be. */
 export const readPosition =
-  (): Thunk<Promise<PositionOutcome>> =>
+  (precision: Precision): Thunk<Promise<PositionOutcome>> =>
   async (dispatch, _, {location}) => {
     dispatch(positionAsked());
-    return dispatch(positionRead(await location.readPosition())).payload;
+    return dispatch(positionRead(await location.readPosition(precision)))
+      .payload;
   };
 
 /** The first call since the app opened reads; the rest do nothing. */
@@ -49,7 +50,7 @@ export const readPositionOnce =
   (): Thunk<Promise<void>, {position: Position}> =>
   async (dispatch, getState) => {
     if (getState().position.status === 'unread') {
-      await dispatch(readPosition());
+      await dispatch(readPosition('rough'));
     }
   };
 

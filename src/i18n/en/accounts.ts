@@ -21,6 +21,8 @@ export const accounts = {
     body: 'Your city finds suppliers near you, and every price is shown in your currency.',
     finish: 'Start',
     otherAccount: 'Use another account',
+    sells: 'I’m a supplier',
+    sellsHint: 'Set up your business next.',
   },
   name: 'Your name',
   nameHint: 'Suppliers see it on your requests and messages.',

@@ -99,6 +99,7 @@ export const common = {
     market: 'market rate from {{date}}',
     missing:
       'No exchange rate from {{from}} to {{to}}, so only the original price is shown.',
+    stale: 'Converted at the market rate from {{date}}',
   },
   refusals: {
     required: 'Fill this in.',

@@ -37,8 +37,6 @@ export const dashboard = {
   asPriced: 'Before conversion: {{amounts}}',
   otherCurrencies:
     'Sales from before a change of currency, or made with no exchange rate, stay in their own currency.',
-  explained:
-    'Compared with {{span}}. Conversion is requests for every 100 product views.',
   change: {
     none: 'No change',
     percent: '{{by}}%',
@@ -70,4 +68,8 @@ export const dashboard = {
     figures: 'Views, conversion and trends',
     body: 'Gold and Diamond add product views, conversion rate, 90 days, 12 months and the change from the period before.',
   },
+  comparedWith: 'Compared with {{span}}.',
+  conversionIs: 'Conversion is requests for every 100 product views.',
+  conversionOver:
+    'Buyers can order from a list without a view, so it can pass 100%.',
 };

@@ -10,8 +10,8 @@ export const map = {
     pinIsFar:
       'Your pin is {{distance}} from {{place}}. Directions lead to the pin.',
     moveTo: 'Move it to {{place}}',
-    onlyFar:
-      'The only match is far from {{city}}. Tap it if it’s yours, or add your city.',
+    unsure:
+      'We can’t place this address for sure. Set a pin, or tap the match if it’s close to you.',
   },
   pin: {
     set: 'Set a pin on the map',
@@ -25,6 +25,8 @@ export const map = {
     refused: 'Caserito isn’t allowed to use your location.',
     unavailable:
       'Your phone couldn’t find its location. Check that location is on.',
+    rough:
+      'Your phone knows only roughly where it is. Allow precise location, step outside and try again.',
   },
   search: 'Search an address or district',
   noPlace:
@@ -51,4 +53,7 @@ export const map = {
   emptyBody: 'Look further out, or search for another place.',
   detailsLater: 'Their phone and hours will show when you’re back online.',
   beside: 'near {{place}}',
+  saved_zero: 'No saved suppliers here',
+  saved_one: '1 saved supplier. There may be more',
+  saved_other: '{{shown}} saved suppliers. There may be more',
 };

@@ -221,6 +221,8 @@ export const priceLists = {
       'It looks like a total, tax or rate, and is passed over. If it’s a product, give it a code.',
     packUnclear:
       'The price may be for 1 {{value}} or another amount. Choose the pack size or stock column, or edit the product.',
+    staysPublished:
+      'It stays on sale: an import never unpublishes. Switch it off in Catalog.',
   },
   run: {
     title: 'Importing…',

@@ -23,6 +23,8 @@ export const accounts: typeof english = {
     body: 'Con tu ciudad buscamos proveedores cerca, y cada precio se muestra en tu moneda.',
     finish: 'Empezar',
     otherAccount: 'Usar otra cuenta',
+    sells: 'Soy proveedor',
+    sellsHint: 'Configura tu negocio a continuación.',
   },
   name: 'Tu nombre',
   nameHint: 'Los proveedores lo ven en tus pedidos y mensajes.',

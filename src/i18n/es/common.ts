@@ -101,6 +101,7 @@ export const common: typeof english = {
     market: 'tasa de mercado del {{date}}',
     missing:
       'No hay tasa de cambio de {{from}} a {{to}}, así que solo se muestra el precio original.',
+    stale: 'Convertido con la tasa de mercado del {{date}}',
   },
   refusals: {
     required: 'Completa este campo.',

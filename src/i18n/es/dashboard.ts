@@ -39,8 +39,6 @@ export const dashboard: typeof english = {
   asPriced: 'Antes de convertir: {{amounts}}',
   otherCurrencies:
     'Las ventas anteriores a un cambio de moneda, o hechas sin tasa de cambio, quedan en su propia moneda.',
-  explained:
-    'Comparado con el período {{span}}. La conversión indica los pedidos por cada 100 visitas a productos.',
   change: {
     none: 'Sin cambio',
     percent: '{{by}}%',
@@ -72,4 +70,9 @@ export const dashboard: typeof english = {
     figures: 'Visitas, conversión y tendencias',
     body: 'Oro y Diamante agregan visitas a productos, tasa de conversión, 90 días, 12 meses y el cambio frente al período anterior.',
   },
+  comparedWith: 'Comparado con el período {{span}}.',
+  conversionIs:
+    'La conversión indica los pedidos por cada 100 visitas a productos.',
+  conversionOver:
+    'Se puede pedir desde una lista sin visitar el producto, así que puede pasar del 100%.',
 };

@@ -13,8 +13,8 @@ export const map: typeof english = {
     pinIsFar:
       'La ubicación que marcaste está a {{distance}} de {{place}}. Las rutas llevan a la que marcaste.',
     moveTo: 'Moverla a {{place}}',
-    onlyFar:
-      'El único resultado queda lejos de {{city}}. Tócalo si es el tuyo o agrega tu ciudad.',
+    unsure:
+      'No podemos ubicar esta dirección con certeza. Márcala en el mapa o toca el resultado si queda cerca de ti.',
   },
   pin: {
     set: 'Marcar en el mapa',
@@ -28,6 +28,8 @@ export const map: typeof english = {
     refused: 'Caserito no tiene permiso para usar tu ubicación.',
     unavailable:
       'Tu teléfono no encontró su ubicación. Revisa que esté activada.',
+    rough:
+      'Tu teléfono solo sabe más o menos dónde está. Permite la ubicación precisa, sal a la calle e inténtalo de nuevo.',
   },
   search: 'Busca una dirección o distrito',
   noPlace:
@@ -54,4 +56,7 @@ export const map: typeof english = {
   emptyBody: 'Amplía la distancia o busca otro lugar.',
   detailsLater: 'Verás su teléfono y su horario cuando vuelva la conexión.',
   beside: 'cerca de {{place}}',
+  saved_zero: 'No hay proveedores guardados aquí',
+  saved_one: '1 proveedor guardado. Puede haber más',
+  saved_other: '{{shown}} proveedores guardados. Puede haber más',
 };

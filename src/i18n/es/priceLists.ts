@@ -221,6 +221,8 @@ export const priceLists: typeof english = {
       'Parece un total, impuesto o tasa, y se omite. Si es un producto, ponle un código.',
     packUnclear:
       'El precio puede ser por 1 {{value}} u otra cantidad. Elige la columna de presentación o stock, o edita el producto.',
+    staysPublished:
+      'Sigue a la venta: importar nunca retira productos. Desactívalo en el Catálogo.',
   },
   run: {
     title: 'Importando…',

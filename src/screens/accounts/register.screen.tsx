@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {profileSchema} from '../../../models/accounts/user';
 import {currencyOfCountry} from '../../../models/regions/regions';
 import {SendButton} from '../../components/SendButton';
+import {Toggle} from '../../components/Toggle';
 import {useFormat} from '../../context/localeContext';
 import {useRegisterMutation} from '../../features/accounts/accountsApi';
 import {userRead} from '../../features/session/sessionSlice';
@@ -12,7 +13,12 @@ import {OtherAccountButton} from './components/OtherAccountButton';
 import {ProfileFields, type TypedProfile} from './components/ProfileFields';
 import {Welcome} from './components/Welcome';
 
-export function RegisterScreen() {
+interface Props {
+  sells: boolean;
+  onSells(sells: boolean): void;
+}
+
+export function RegisterScreen({sells, onSells}: Props) {
   const {t} = useTranslation();
   const {language} = useFormat();
   const dispatch = useAppDispatch();
@@ -37,6 +43,12 @@ export function RegisterScreen() {
       title={t('accounts.register.title')}
       body={t('accounts.register.body')}>
       <ProfileFields form={form} />
+      <Toggle
+        label={t('accounts.register.sells')}
+        hint={t('accounts.register.sellsHint')}
+        value={sells}
+        onChange={onSells}
+      />
       <SendButton label={t('accounts.register.finish')} {...form.sending} />
       <OtherAccountButton />
     </Welcome>

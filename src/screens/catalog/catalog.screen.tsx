@@ -15,6 +15,7 @@ import {Screen} from '../../components/Screen';
 import {SearchBox} from '../../components/SearchBox';
 import {useFormat} from '../../context/localeContext';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useTabFilter} from '../../hooks/useTabFilter';
 import {CatalogActions} from './components/CatalogActions';
 import {CatalogRow} from './components/CatalogRow';
 import {EmptyCatalog} from './components/EmptyCatalog';
@@ -31,7 +32,7 @@ export function CatalogScreen() {
   const format = useFormat();
   const {navigate} = useAppNavigation();
   const [text, setText] = useState('');
-  const [filter, setFilter] = useState<CatalogFilter>('all');
+  const [filter, setFilter] = useTabFilter<CatalogFilter>('all');
   const [restocked, setRestocked] = useState<Product | null>(null);
   const selection = useSelection();
   const quoteOf = useOwnQuotes();

@@ -26,9 +26,12 @@ function useFilterCounts(products: Product[] | undefined) {
   const counted = useRef(settled);
   useOnReturn(refetch);
   useEffect(() => {
+    counted.current ??= products;
+  }, [products]);
+  useEffect(() => {
     // A read that is under way may have missed the change.
-    if (!counts.isFetching) {
-      if (focused && counted.current && counted.current !== settled) {
+    if (settled && !counts.isFetching) {
+      if (focused && counted.current !== settled) {
         refetch();
       }
       counted.current = settled;

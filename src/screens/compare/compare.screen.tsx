@@ -6,6 +6,7 @@ import {quoteOffer, type Offer} from '../../../models/listings/offer';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Notice} from '../../components/Notice';
+import {OldRateNote} from '../../components/OldRateNote';
 import {Screen, Scroll} from '../../components/Screen';
 import {useAccount} from '../../context/accountContext';
 import {useFormat} from '../../context/localeContext';
@@ -37,7 +38,11 @@ function Comparison({
     .flatMap(({id}) => onSale[id] ?? [])
     .map(offer => ({offer, quote: quoteOffer(offer, now)}));
   const {basis, cheapest, saving} = compareOffers(
-    quoted.map(({offer, quote}) => ({price: quote.local, pack: offer.pack})),
+    quoted.map(({offer, quote}) => ({
+      price: quote.local,
+      pack: offer.pack,
+      soldOut: offer.stock === 0,
+    })),
   );
   const unit = t(basis === 'pack' ? 'compare.pack' : `common.units.${basis}`);
   const currency = useAccount().localCurrency;
@@ -73,8 +78,10 @@ function Comparison({
           }
         />
       )}
+      <OldRateNote offers={quoted.map(({offer}) => offer)} now={now} />
       {quoted.length > 0 && (
         <CompareTable
+          byUnit={basis !== 'pack'}
           contenders={quoted.map((each, position) => ({
             ...each,
             cheapest: cheapest.includes(position)
@@ -104,14 +111,16 @@ export function CompareScreen() {
   // Removed products stay in the query, so that removing needs no signal.
   const [opened] = useState(compared);
   const ids = unique([...opened, ...compared].map(({id}) => id));
-  const offers = useOffers(
-    ids,
-    useAccount().localCurrency,
-    `compare/${ids.join()}`,
-  );
+  const offers = useOffers(ids, useAccount().localCurrency, 'compare');
+  // The last comparison can't tell whether a product that it lacks is on sale.
+  const isAnother =
+    offers.isStored &&
+    !ids.every(id => offers.data?.some(each => each.id === id));
   return (
     <Screen title={t('compare.title')}>
-      <Loaded from={offers} skeleton={<GridSkeleton />}>
+      <Loaded
+        from={isAnother ? {...offers, data: undefined} : offers}
+        skeleton={<GridSkeleton />}>
         {loaded => <Comparison compared={compared} offers={loaded} />}
       </Loaded>
     </Screen>

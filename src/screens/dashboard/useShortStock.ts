@@ -3,7 +3,9 @@ import {useLoadable} from '../../hooks/useLoadable';
 
 const SHOWN_OF_EACH = 8;
 
-const useFirst = (filter: 'out' | 'low') =>
+const KINDS = ['out', 'low'] as const;
+
+const useFirst = (filter: (typeof KINDS)[number]) =>
   useLoadable(
     useCatalogQuery({filter, count: SHOWN_OF_EACH + 1}),
     `shortStock/${filter}`,
@@ -11,9 +13,10 @@ const useFirst = (filter: 'out' | 'low') =>
 
 /** Live: products that have run out, then those that are running low. */
 export function useShortStock() {
-  const kinds = [useFirst('out'), useFirst('low')];
+  const found = {out: useFirst('out'), low: useFirst('low')};
   return {
-    products: kinds.flatMap(kind => kind.slice(0, SHOWN_OF_EACH)),
-    hasMore: kinds.some(kind => kind.length > SHOWN_OF_EACH),
+    products: KINDS.flatMap(kind => found[kind].slice(0, SHOWN_OF_EACH)),
+    /** The catalog's filter that holds more than are shown. */
+    moreUnder: KINDS.find(kind => found[kind].length > SHOWN_OF_EACH),
   };
 }

@@ -7,6 +7,7 @@ import {useStorePlansQuery} from '../../features/plans/plansApi';
 import {useCatalogSize} from '../../hooks/useCatalogSize';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {bothLoaded, useLoadable} from '../../hooks/useLoadable';
+import {useOnReturn} from '../../hooks/useOnReturn';
 import {usePlanStanding} from '../../hooks/usePlanStanding';
 import {renewsInOtherStore} from '../../services/billing.service';
 import {useAppSelector} from '../../store';
@@ -19,6 +20,7 @@ export function usePlanShop() {
   const {billing} = useServices();
   const online = useIsOnline();
   const standing = usePlanStanding();
+  useOnReturn(standing.retry);
   const prices = useLoadable(useStorePlansQuery(undefined, {skip: !billing}));
   const size = useCatalogSize();
   const purchases = usePurchases();

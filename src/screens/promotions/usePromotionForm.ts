@@ -27,6 +27,7 @@ export function usePromotionForm(productId = '') {
       lastDay: addDays(today, USUAL_DAYS - 1),
     },
     draftKey: `promotion/${productId}`,
+    keepsWhole: true,
     async save(promotion) {
       await createPromotion(promotion).unwrap();
       toast({text: t('promotions.saved')});

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   REQUEST_STATUSES,
@@ -16,6 +16,7 @@ import {answersSeen} from '../../features/requests/requestsSlice';
 import {selectRole} from '../../features/session/sessionSlice';
 import {useShowTab} from '../../hooks/useAppNavigation';
 import {useRequestCounts, useRequests} from '../../hooks/useRequests';
+import {useTabFilter} from '../../hooks/useTabFilter';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {RequestCard} from './components/RequestCard';
 
@@ -26,7 +27,7 @@ export function RequestsScreen() {
   const showTab = useShowTab();
   const focused = useIsFocused();
   const role = useAppSelector(selectRole);
-  const [shown, setShown] = useState<RequestStatus | null>(
+  const [shown, setShown] = useTabFilter<RequestStatus | null>(
     role === 'supplier' ? 'pending' : null,
   );
   const requests = useRequests(role, shown);

@@ -82,13 +82,16 @@ test.each(['en', 'es'])(
 );
 
 test('the template has only a header, all of which the import knows', async () => {
-  const [{data}] = await readWorkbook(
-    await exported(await addSupplier(server), 'exportTemplate', {
-      language: 'es',
-    }),
-  );
+  const file = await exported(await addSupplier(server), 'exportTemplate', {
+    language: 'es',
+  });
+  const [{data}] = await readWorkbook(file);
   expect(data).toHaveLength(1);
   expect(Object.keys(suggestColumns(data[0]))).toHaveLength(data[0].length);
+  // The style that keeps a typed code's zeros.
+  expect(strFromU8(unzipSync(file)['xl/worksheets/sheet1.xml'])).toMatch(
+    /<c r="A2" s="\d"/,
+  );
 });
 
 test("last month's requests are those of the supplier's own calendar", async () => {

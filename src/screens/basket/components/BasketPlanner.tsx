@@ -8,6 +8,7 @@ import {Button} from '../../../components/Button';
 import {Fact} from '../../../components/Fact';
 import {Column} from '../../../components/layout';
 import {Loaded} from '../../../components/Loaded';
+import {OldRateNote} from '../../../components/OldRateNote';
 import {useOverlays} from '../../../components/overlays/overlayContext';
 import {Screen} from '../../../components/Screen';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -82,6 +83,12 @@ export function BasketPlanner({
                   text={t('basket.compared', {
                     count: loaded.market.supplierCount,
                   })}
+                />
+                <OldRateNote
+                  offers={Object.values(loaded.market.offersByItem).flatMap(
+                    each => each ?? [],
+                  )}
+                  now={loaded.now}
                 />
                 {plans.map(each => (
                   <PlanOption

@@ -5,7 +5,7 @@ import {useLocate} from '../../../hooks/useLocate';
 
 export function HereButton({onFound}: {onFound(point: Point): void}) {
   const {t} = useTranslation();
-  const {locate, locating} = useLocate(onFound);
+  const {locate, locating} = useLocate('exact', onFound);
   return (
     <Button
       small

@@ -1,13 +1,13 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {placeAt} from '../../../../models/geo/placeIndex';
 import {
   locateAddress,
-  optionsOf,
   SAME_CITY_KM,
   surePlace,
-} from '../../../../models/geo/placeSearch';
+} from '../../../../models/geo/locateAddress';
+import {placeAt} from '../../../../models/geo/placeIndex';
+import {optionsOf} from '../../../../models/geo/placeSearch';
 import {distanceKm, pointOf, type Point} from '../../../../models/geo/point';
 import type {Business} from '../../../../models/suppliers/business';
 import {Button} from '../../../components/Button';
@@ -29,7 +29,7 @@ export type TypedBusiness = Omit<Business, 'position' | 'category'> & {
 };
 
 /** By how many places the address may mean. */
-const HINTS = ['hint', 'onlyFar'] as const;
+const HINTS = ['hint', 'unsure'] as const;
 
 /**
  * The position follows the address until there is a pin. Any position that
@@ -82,9 +82,7 @@ export function LocationFields({form}: {form: Form<TypedBusiness>}) {
         hint={
           position
             ? undefined
-            : t(`map.address.${HINTS[named.length] ?? 'which'}`, {
-                city: city.name,
-              })
+            : t(`map.address.${HINTS[named.length] ?? 'which'}`)
         }
         error={field.error ?? form.field('position').error}
         autoComplete="street-address"

@@ -22,11 +22,13 @@ interface Props {
   onClose(): void;
 }
 
-export function RestockSheet({product: {id, name, stock}, onClose}: Props) {
+export function RestockSheet({product, onClose}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {toast} = useOverlays();
   const [restock] = useRestockMutation();
+  // As it was before this restock, which may land though its reply is lost.
+  const [{id, name, stock}] = useState(product);
   const [restockId] = useState(() => uuid());
   const form = useForm({
     schema: restockSchema(stock),

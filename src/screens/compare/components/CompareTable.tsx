@@ -30,6 +30,12 @@ export interface Contender {
   cheapest: string | null;
 }
 
+interface Props {
+  contenders: Contender[];
+  /** The winner is by unit price, not by pack price. */
+  byUnit: boolean;
+}
+
 const Label = ({text}: {text: string}) => (
   <Txt kind="label" color="muted">
     {text}
@@ -37,7 +43,7 @@ const Label = ({text}: {text: string}) => (
 );
 
 /** Drawn row by row, so that like facts line up whatever the length of a name. */
-export function CompareTable({contenders}: {contenders: Contender[]}) {
+export function CompareTable({contenders, byUnit}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -86,6 +92,7 @@ export function CompareTable({contenders}: {contenders: Contender[]}) {
             />
             <Txt kind="name">{offer.name}</Txt>
             {cheapest && <Badge tone="success" label={cheapest} />}
+            <StockBadge stock={offer.stock} />
           </>
         ),
         'top',
@@ -99,7 +106,7 @@ export function CompareTable({contenders}: {contenders: Contender[]}) {
           <>
             <Label text={t('compare.rows.unitPrice')} />
             {local && pack ? (
-              <Txt kind="price" color={cheapest ? 'success' : 'text'}>
+              <Txt kind="price" color={cheapest && byUnit ? 'success' : 'text'}>
                 {format.unitPrice(local, localCurrency, pack)}
               </Txt>
             ) : (
@@ -129,9 +136,6 @@ export function CompareTable({contenders}: {contenders: Contender[]}) {
             })}
           </Txt>
         </>
-      ))}
-      {row(({offer}) => (
-        <StockBadge stock={offer.stock} />
       ))}
       {row(
         ({offer: {id, name}}) => (

@@ -73,9 +73,16 @@ export function KeyFigures({
             />
           </Row>
           <Note
-            text={t('dashboard.explained', {
-              span: spanText(format, paid.earlier),
-            })}
+            text={[
+              Object.values(paid.changes).some(change => change !== null) &&
+                t('dashboard.comparedWith', {
+                  span: spanText(format, paid.earlier),
+                }),
+              t('dashboard.conversionIs'),
+              (conversion ?? 0) > 100 && t('dashboard.conversionOver'),
+            ]
+              .filter(Boolean)
+              .join(' ')}
           />
         </>
       )}

@@ -45,7 +45,7 @@ function StockChip({
 export function ShortStock() {
   const {t} = useTranslation();
   const showTab = useShowTab();
-  const {products, hasMore} = useShortStock();
+  const {products, moreUnder} = useShortStock();
   const [chosen, setChosen] = useState<Product | null>(null);
   return (
     <>
@@ -61,11 +61,11 @@ export function ShortStock() {
                   onPress={() => setChosen(product)}
                 />
               ))}
-              {hasMore && (
+              {moreUnder && (
                 <Chip
                   icon="arrow-forward"
                   label={t('dashboard.moreInCatalog')}
-                  onPress={() => showTab('Catalog')}
+                  onPress={() => showTab('Catalog', {filter: moreUnder})}
                 />
               )}
             </ChipStrip>

@@ -17,7 +17,7 @@ export function WaitingRequests() {
           tone="warning"
           label={t('dashboard.waiting', {count, total: format.number(count)})}
           hint={t('dashboard.waitingHint')}
-          onPress={() => showTab('Requests')}
+          onPress={() => showTab('Requests', {filter: 'pending'})}
         />
       </SettingsGroup>
     )

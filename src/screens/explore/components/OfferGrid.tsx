@@ -4,7 +4,9 @@ import {ActivityIndicator, StyleSheet, useWindowDimensions} from 'react-native';
 import type {Point} from '../../../../models/geo/point';
 import type {Offer} from '../../../../models/listings/offer';
 import {CardList} from '../../../components/CardList';
+import {Column} from '../../../components/layout';
 import {Loaded} from '../../../components/Loaded';
+import {OldRateNote} from '../../../components/OldRateNote';
 import {useLook} from '../../../context/lookContext';
 import {offerOpened} from '../../../features/explore/exploreSlice';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -54,6 +56,9 @@ export function OfferGrid({results, origin, header, empty, onOpen}: Props) {
 
   return (
     <>
+      {!results.data && header && (
+        <Column style={styles.loneHeader}>{header}</Column>
+      )}
       <Loaded from={results} skeleton={<GridSkeleton />}>
         {offers => (
           <CardList
@@ -69,7 +74,12 @@ export function OfferGrid({results, origin, header, empty, onOpen}: Props) {
               />
             )}
             ItemSeparatorComponent={null}
-            ListHeaderComponent={header}
+            ListHeaderComponent={
+              <Column gap={8}>
+                {header}
+                <OldRateNote offers={offers} now={results.now} />
+              </Column>
+            }
             ListHeaderComponentStyle={styles.header}
             ListEmptyComponent={empty}
             ListFooterComponent={
@@ -95,4 +105,5 @@ export function OfferGrid({results, origin, header, empty, onOpen}: Props) {
 const styles = StyleSheet.create({
   grid: {paddingHorizontal: 10, paddingBottom: FLOATING_CLEARANCE},
   header: {padding: 6, paddingTop: 10},
+  loneHeader: {paddingHorizontal: 16, paddingTop: 10},
 });

@@ -4,7 +4,7 @@ import {useLocate} from '../../../hooks/useLocate';
 
 export function LocateButton({onFound}: {onFound(): void}) {
   const {t} = useTranslation();
-  const {locate, locating} = useLocate(onFound);
+  const {locate, locating} = useLocate('rough', onFound);
   return (
     <IconButton
       icon="locate"

@@ -9,6 +9,7 @@ import {Column} from '../../../components/layout';
 import {Loaded} from '../../../components/Loaded';
 import {useServices} from '../../../context/servicesContext';
 import {listToggled, radiusChosen} from '../../../features/map/mapSlice';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useAppDispatch, useAppSelector} from '../../../store';
 import {useNearbyPins} from '../useNearbyPins';
 import {PinList} from './PinList';
@@ -21,6 +22,7 @@ export function NearbySuppliers({circle}: {circle: Circle}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {MapSurface} = useServices();
+  const online = useIsOnline();
   const asList = useAppSelector(state => state.map.asList);
   const pins = useNearbyPins(circle);
   const [opened, setOpened] = useState<NearbyPin | null>(null);
@@ -49,7 +51,7 @@ export function NearbySuppliers({circle}: {circle: Circle}) {
         onPress: crowd ? () => setEntered({circle, frame}) : toggle,
       };
     }
-    if (pins.failure && !pins.data) {
+    if (pins.failure && (online || !pins.data)) {
       return {label: t('common.retry'), onPress: pins.retry};
     }
     return pins.data?.length === 0

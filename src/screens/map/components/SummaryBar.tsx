@@ -30,6 +30,8 @@ export function SummaryBar({pins, radiusKm, crowdSize, action}: Props) {
   const waiting = t(
     pins.failure && !pins.loading ? 'map.notLoaded' : 'map.loading',
   );
+  // The stored tiles may cover only a part of the circle.
+  const counted = pins.isStored ? 'map.saved' : 'map.within';
   const why =
     chosen || status === 'unread' || status === 'found' ? 'place' : status;
   return (
@@ -38,7 +40,7 @@ export function SummaryBar({pins, radiusKm, crowdSize, action}: Props) {
         <Txt kind="strong">
           {count === undefined
             ? waiting
-            : t(crowdSize ? 'map.atSpot' : 'map.within', {
+            : t(crowdSize ? 'map.atSpot' : counted, {
                 count,
                 shown: format.number(count),
                 km: radiusKm,

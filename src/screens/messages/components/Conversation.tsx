@@ -75,11 +75,11 @@ export function Conversation({pair, renderFoot}: Props) {
         />
       )}
       // Over the list and not in it, which is upside down.
-      renderChatFooter={() =>
-        !messages?.length && (
-          <View style={styles.blank}>
-            <Loaded from={conversation}>
-              {() => (
+      renderChatFooter={() => (
+        <View style={styles.overList}>
+          <Loaded from={conversation}>
+            {shown =>
+              shown.length === 0 && (
                 <EmptyState
                   icon="chatbubbles-outline"
                   title={t('messages.start')}
@@ -87,11 +87,11 @@ export function Conversation({pair, renderFoot}: Props) {
                     uid === pair.buyerId ? t('messages.startBody') : undefined
                   }
                 />
-              )}
-            </Loaded>
-          </View>
-        )
-      }
+              )
+            }
+          </Loaded>
+        </View>
+      )}
       renderInputToolbar={() => (
         <View style={styles.foot}>
           {renderFoot(() => list.current?.scrollToOffset({offset: 0}))}
@@ -112,7 +112,8 @@ const useStyles = themedStyles(colors =>
       borderColor: colors.border,
       backgroundColor: colors.background,
     },
-    blank: {
+    overList: {
+      pointerEvents: 'box-none',
       position: 'absolute',
       width: '100%',
       height: '100%',

@@ -16,19 +16,21 @@ import {useNow} from '../../../hooks/useNow';
 import type {PlanShop} from '../usePlanShop';
 
 function Term({
-  subscription: {status, expiresAt},
+  subscription: {status, expiresAt, nextPlan},
 }: {
   subscription: Subscription;
 }) {
   const {t} = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const date = format.date(expiresAt);
+  const ahead = nextPlan
+    ? t('plans.outcome.deferred', {plan: t(`common.plans.${nextPlan}`), date})
+    : t(status === 'active' ? 'plans.renews' : 'plans.ends', {date});
   const text =
     expiresAt <= now
       ? t('plans.inGrace', {date: format.dateTime(graceEndOf(expiresAt))})
-      : t(status === 'active' ? 'plans.renews' : 'plans.ends', {
-          date: format.date(expiresAt),
-        });
+      : ahead;
   return <Fact icon="calendar-outline" text={text} />;
 }
 

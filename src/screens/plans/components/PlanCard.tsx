@@ -63,6 +63,7 @@ export function PlanCard({plan, isCurrent, shop}: Props) {
   const styles = useStyles();
   const {icon, fill, ink, benefits} = FACES[plan];
   const name = t(`common.plans.${plan}`);
+  const isTaken = isCurrent || plan === shop.subscription?.nextPlan;
   return (
     <Card style={[styles.card, isCurrent && styles.current]}>
       <Row gap={12}>
@@ -93,7 +94,7 @@ export function PlanCard({plan, isCurrent, shop}: Props) {
           </Row>
         ))}
       </Column>
-      {plan !== 'free' && !isCurrent && offerOf(shop, plan) && (
+      {plan !== 'free' && !isTaken && offerOf(shop, plan) && (
         <Button
           label={t('plans.subscribe', {plan: name})}
           busy={shop.busy === plan}
