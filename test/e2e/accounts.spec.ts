@@ -1,9 +1,9 @@
 import {addressOf} from '../../dev/stack/settings';
 import {users} from '../../functions/core/collections';
 import {testStack} from '../emulator/settings';
-import {addUser, stored} from '../support/market';
+import {addSupplier, addUser, stored} from '../support/market';
 import {expect, test} from './fixtures';
-import {finishRegistration, signUp} from './steps';
+import {asSupplier, finishRegistration, signUp} from './steps';
 
 test('an interrupted registration resumes, and the session survives a restart', async ({
   open,
@@ -99,4 +99,16 @@ test('the banner tells no network from a silent server, and clears by itself', a
   await expect(phone.text(/^Offline: can’t reach the server/)).toBeHidden();
   await phone.signOut();
   await expect(phone.button('Sign in')).toBeVisible();
+});
+
+test('with only the functions down, the app stays online and offers to retry them', async ({
+  open,
+  server,
+}) => {
+  const phone = await open(asSupplier(await addSupplier(server)));
+  phone.network.setFor(/caserito-act/, 'cut');
+  await phone.restart();
+  await expect(phone.text(phone.t('common.refusals.offline'))).toBeVisible();
+  await expect(phone.text(phone.t('common.unreachableBanner'))).toBeHidden();
+  await expect(phone.button('Try again')).toBeEnabled();
 });

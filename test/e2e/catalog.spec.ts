@@ -21,15 +21,7 @@ async function openCatalog({server, open}, products) {
 
 /** Listeners go on, so the list shows what each lost call did. */
 const loseActionReplies = phone =>
-  phone.page.route('**/caserito-act', async route => {
-    const request = route.request();
-    await fetch(request.url(), {
-      method: 'POST',
-      headers: request.headers(),
-      body: request.postData(),
-    });
-    await route.abort();
-  });
+  phone.network.setFor(/unpublishProducts|changeProducts/, 'loseReplies');
 
 const plain = (name, fields) => ({name, pack: null, ...fields});
 
@@ -82,7 +74,6 @@ test('a supplier searches, filters, restocks, publishes and deletes, and sees th
   await expect(phone.text(phone.t('common.refusals.offline'))).toBeVisible();
   await expect(phone.text('2 selected')).toBeVisible();
   await expect(phone.radio('Drafts (2)')).toBeVisible();
-  await phone.page.unrouteAll({behavior: 'wait'});
   await phone.checkbox(/Café/).click();
   await phone.tap('Delete');
   await expect(phone.text('Delete 1 product?')).toBeVisible();
@@ -119,7 +110,7 @@ test('a percentage is applied once, through lost replies and a restart', async (
     await expect(phone.text(phone.t('common.refusals.offline'))).toBeVisible();
   }
 
-  await phone.page.unrouteAll({behavior: 'wait'});
+  phone.network.set('up');
   await phone.restart();
   await phone.tab('Catalog');
   await raiseAll();

@@ -33,10 +33,7 @@ async function fromMenu(phone, action) {
 
 async function deleteItem(phone, label) {
   await phone.tap(label);
-  await phone.page
-    .getByRole('dialog')
-    .getByRole('button', {name: 'Delete'})
-    .click();
+  await phone.confirm('Delete');
 }
 
 /** With a finger, which Playwright itself can only tap with. */
@@ -51,6 +48,10 @@ async function drag(phone, target, right, down) {
       x: x + width / 2 + (right * step) / 20,
       y: y + height / 2 + (down * step) / 20,
     });
+    // A row is picked up, and finds its new place, a few frames after the touch.
+    for (let frame = 0; down && step % 20 === 0 && frame < 5; frame++) {
+      await phone.page.evaluate('new Promise(requestAnimationFrame)');
+    }
   }
   await touch('touchEnd');
 }
@@ -331,7 +332,8 @@ test('a list’s requests go once each, through a refusal, a lost reply and a re
   await expect(phone.button(/^South Pending/)).toBeVisible();
   await block.delete();
 
-  phone.network.set('loseReplies');
+  await expect(phone.button('Try again: North')).toBeEnabled();
+  phone.network.setAt(/sendRequest/, 'loseReplies');
   await phone.tap('Try again: North');
   await expect.poll(() => requestsOf(server, user)).toHaveLength(2);
   await phone.restart();

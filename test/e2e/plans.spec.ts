@@ -1,5 +1,5 @@
 import {grantLocalPlan} from '../../dev/billing/grantLocalPlan';
-import {products} from '../../functions/core/collections';
+import {listings, products} from '../../functions/core/collections';
 import {subscriptionsOf} from '../../functions/plans/collections';
 import {createPromotion} from '../../functions/plans/promotions';
 import {DAY, utcDayOf} from '../../models/time';
@@ -36,6 +36,12 @@ test('check 9: Gold expires with 40 products published, and reopening unpublishe
   });
   expect(await draftNames(server, supplier)).toEqual([]);
 
+  // The emulator would queue the app's call behind these products' triggers.
+  const listed = listings(server).where('supplierId', '==', supplier.id);
+  await expect
+    .poll(async () => (await listed.get()).size, {timeout: 90_000})
+    .toBe(40);
+
   await phone.page.goto(app);
   const notice = phone.text(
     'Your Gold plan ended, and you’re now on Free. Your 10 oldest products were unpublished, and are kept as drafts. 1 promotion ended.',
@@ -46,8 +52,7 @@ test('check 9: Gold expires with 40 products published, and reopening unpublishe
   );
   expect((await stored(products(server), catalog[39])).promotion).toBeNull();
 
-  await expect(phone.button('Got it')).toBeEnabled();
-  phone.network.set('loseReplies');
+  phone.network.setAt(/dismissPlanChange/, 'loseReplies');
   await phone.tap('Got it');
   await expect(phone.text(/^Can’t reach the server/)).toBeVisible();
   phone.network.set('up');
@@ -104,11 +109,8 @@ test('a purchase that never reached the server completes at the next start', asy
     (await subscriptionsOf(server, supplier.id).get()).size;
   const phone = await open(asSupplier(supplier));
   await openFromBusiness(phone, 'Plans');
-  await expect(phone.button('Subscribe to Gold')).toBeEnabled();
-
-  phone.network.set('hang');
+  phone.network.setAt(/claimPurchase/, 'cut');
   await phone.tap('Subscribe to Gold');
-  phone.network.set('cut');
   await expect(phone.text(/^Your purchase is saved/)).toBeVisible();
   const app = phone.page.url();
   await phone.page.goto('about:blank');

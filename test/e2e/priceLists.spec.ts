@@ -4,18 +4,7 @@ import {addProduct, addSupplier, addUser, newTown} from '../support/market';
 import {csvOf, listRows} from '../support/priceLists';
 import {ownRate} from '../support/samples';
 import {expect, test} from './fixtures';
-
-async function chooseFile(phone, content) {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tap('Choose a file');
-  await (
-    await chooser
-  ).setFiles({
-    name: 'lista',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(content),
-  });
-}
+import {chooseFile} from './steps';
 
 async function startImport(phone, content) {
   await phone.tab('Catalog');
@@ -58,6 +47,7 @@ test('a supplier imports a list, changes it and imports again, and a buyer finds
   await expect(phone.text('Price list imported')).toBeVisible();
 
   const buyer = await open({user: await addUser(server, {city})});
+  await expect(buyer.text('Piña')).toBeVisible();
   await buyer.page.getByRole('searchbox').fill('quinua');
   await expect(buyer.text('Piña')).toBeHidden();
   await expect(buyer.text('45.00 PEN')).toBeVisible();
@@ -77,7 +67,7 @@ test("an import keeps to the plan's room, and a lost reply adds nothing twice", 
     phone.text(/room for 30 more, so the last 3 new products are left out/),
   ).toBeVisible();
 
-  phone.network.set('loseReplies');
+  phone.network.setAt(/importProducts/, 'loseReplies');
   await phone.tap('Import 30 products');
   await expect(phone.text(phone.t('common.refusals.offline'))).toBeVisible();
   phone.network.set('up');

@@ -165,12 +165,12 @@ test('a rate that was said to fail never lands later', async ({
 }) => {
   const {supplier} = await (await aTown(server)).shop({});
   const seller = await open(asSupplier(supplier));
-  await seller.page.route(/:commit/, route => route.abort());
+  seller.network.setFor(/:commit/, 'cut');
   await editRate(seller, () => seller.fill('Your rate', '3.9'));
   await seller.back();
   await expect(seller.text(/^That wasn’t saved/)).toBeVisible();
 
-  await seller.page.unrouteAll();
+  seller.network.set('up');
   await seller.toggle('Visible to buyers').click();
   await expect(seller.toggle('Visible to buyers')).not.toBeChecked();
   expect(

@@ -35,14 +35,14 @@ test('check 12: deleting the account signs out, and signing in needs a new regis
   await phone.fill('Password', user.password);
   await phone.tap('Delete my account');
   await expectForgotten(phone, user);
+  await expect
+    .poll(() => stored(deletionRequests(server), user))
+    .toMatchObject({status: 'done'});
 
   await phone.signIn(user);
   await expect(phone.text('Wrong e-mail or password.')).toBeVisible();
   await signUp(phone, user.email);
   await expect(phone.field('Your name')).toHaveValue('');
-  await expect
-    .poll(() => stored(deletionRequests(server), user))
-    .toMatchObject({status: 'done'});
 });
 
 test('a deletion whose reply is lost still clears the phone at the next start', async ({
@@ -50,10 +50,7 @@ test('a deletion whose reply is lost still clears the phone at the next start', 
   server,
 }) => {
   const {user, phone} = await openDeletion(open, server);
-  await phone.page.route(/caserito-act/, route => {
-    phone.network.set('loseReplies');
-    return route.continue();
-  });
+  phone.network.setAt(/deleteAccount/, 'loseReplies');
   await phone.fill('Password', user.password);
   await phone.tap('Delete my account');
   await expect(phone.text(/^Can’t reach the server/)).toBeVisible();

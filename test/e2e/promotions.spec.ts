@@ -4,7 +4,7 @@ import {addDays} from '../../models/time';
 import {onPlan, ownRate} from '../support/samples';
 import {aTown} from '../support/town';
 import {expect, test} from './fixtures';
-import {asSupplier, openRequest, requestOrder} from './steps';
+import {asSupplier, requestOrder} from './steps';
 
 test('a promotion is saved once through faults, reaches the buyer and the dashboard, and ends early', async ({
   open,
@@ -45,7 +45,7 @@ test('a promotion is saved once through faults, reaches the buyer and the dashbo
     await shop.restart();
     await openEditor();
     await expect(shop.text('30.40 PEN')).toBeVisible();
-    shop.network.set('loseReplies');
+    shop.network.setAt(/createPromotion/, 'loseReplies');
     await shop.tap('Save promotion');
     await expect(shop.text(/^Can’t reach the server/)).toBeVisible();
     shop.network.set('up');
@@ -64,16 +64,20 @@ test('a promotion is saved once through faults, reaches the buyer and the dashbo
     await expect(buyer.text('30.40 PEN')).toBeVisible();
     await expect(buyer.text('Aceite')).toBeHidden();
     await requestOrder(buyer, 'Harina', 2);
+    const viewed = server.db.doc(`users/${town.buyer.id}/viewMarks/recent`);
+    await expect.poll(async () => (await viewed.get()).exists).toBe(true);
   });
 
   await test.step('the dashboard shows the request, the sale, the view and the stock', async () => {
     await shop.back();
+    await shop.tab('Requests');
+    await shop.radio(/^Accepted/).click();
     await shop.tab('Dashboard');
-    await expect(shop.text('1 request is waiting')).toBeVisible();
-    await openRequest(shop, 'Test Kitchen');
+    await shop.tap(/^1 request is waiting/);
+    await shop.tap(/Test Kitchen/);
     await shop.tap('Accept');
     await shop.tap('Mark fulfilled');
-    await expect(shop.text('Request fulfilled')).toBeVisible();
+    await expect(shop.text('Fulfilled')).toBeVisible();
     await shop.back();
     await shop.tab('Dashboard');
     // The total, the day in the chart and the top product.
@@ -93,7 +97,7 @@ test('a promotion is saved once through faults, reaches the buyer and the dashbo
     await shop.tab('Business');
     await shop.tap(/^Promotions/);
     await shop.tap('End now: Harina');
-    shop.network.set('loseReplies');
+    shop.network.setAt(/endPromotion/, 'loseReplies');
     await shop.tap('End promotion');
     await expect(shop.text(/^Can’t reach the server/)).toBeVisible();
     shop.network.set('up');

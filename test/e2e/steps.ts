@@ -34,3 +34,15 @@ export async function openRequest(phone, otherParty) {
   await phone.tab('Requests');
   await phone.tap(new RegExp(otherParty));
 }
+
+export async function chooseFile(phone, content) {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Choose a file');
+  await (
+    await chooser
+  ).setFiles({
+    name: 'lista',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
+}

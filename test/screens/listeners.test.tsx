@@ -37,8 +37,9 @@ test('no listener outlives its screen or its user', async () => {
   ]) {
     await openTab(tab);
     await screen.findAllByRole('button', {name: card});
-    const onTheTab = mockListeners.size;
-    const added = () => mockListeners.size - onTheTab;
+    const onTheTab = new Set(mockListeners);
+    const added = () =>
+      [...mockListeners].filter(each => !onTheTab.has(each)).length;
     await tap(card);
     await waitFor(() => expect(added()).toBeGreaterThan(0));
     await tap('Back');

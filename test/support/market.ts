@@ -1,5 +1,6 @@
 // Stores samples on a test's server.
-import {randomUUID} from 'node:crypto';
+import {randomInt, randomUUID} from 'node:crypto';
+import {mkdirSync} from 'node:fs';
 import {
   currentRates,
   products,
@@ -7,6 +8,7 @@ import {
   suppliers,
   users,
 } from '../../functions/core/collections';
+import {testStack} from '../emulator/settings';
 import {aProduct, aRequest, aSupplier, aUser, ratesOf} from './samples';
 
 async function store(collection, model) {
@@ -53,8 +55,15 @@ export const stored = async (collection, {id}) =>
 /** A town far from every other test's, so that "nearby" finds only its own. */
 export function newTown() {
   const point = {
-    lat: -55 + Math.random() * 110,
-    lng: -60 + Math.random() * 230,
+    lat: randomInt(-55, 55) + 0.51,
+    lng: randomInt(-60, 170) + 0.51,
   };
-  return {point, city: {name: 'Test Town', region: '', ...point}};
+  // Tests run in several processes, so a folder marks the spot as taken.
+  const isFree = mkdirSync(
+    `${testStack.folder}/towns/${point.lat} ${point.lng}`,
+    {recursive: true},
+  );
+  return isFree
+    ? {point, city: {name: 'Test Town', region: '', ...point}}
+    : newTown();
 }

@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import {createServer, request as forward} from 'node:http';
+import {buffer} from 'node:stream/consumers';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {addressOf, LOOPBACK} from '../../dev/stack/settings';
 
@@ -8,8 +9,7 @@ import {addressOf, LOOPBACK} from '../../dev/stack/settings';
  * The app's own files always pass, since a phone has them installed.
  *
  * Modes: `up`; `cut` refuses; `hang` stays silent; `loseReplies` lets each
- * request reach the server and drops what comes back. `loseNextReplyTo` does
- * that once, to a request whose URL holds that text.
+ * request reach the server and drops what comes back.
  */
 export async function faultyNetwork(stack) {
   const preview = `${LOOPBACK}:${stack.previewPort}`;
@@ -18,29 +18,19 @@ export async function faultyNetwork(stack) {
   );
   const open = new Set();
   const network = {mode: 'up', delayMs: 0, documents: 0};
+  let awaited, singledOut;
 
-  const proxy = createServer(async (request, response) => {
-    const {host} = new URL(request.url);
-    const mode = () => (host === preview ? 'up' : network.mode);
-    if (![preview, ...backend].includes(host) || mode() === 'cut') {
-      return response.destroy();
+  function set(mode) {
+    network.mode = mode;
+    awaited = singledOut = undefined;
+    if (mode === 'up' || mode === 'cut') {
+      open.forEach(response => response.destroy());
     }
-    if (host !== preview) {
-      open.add(response);
-      response.on('close', () => open.delete(response));
-      await sleep(network.delayMs);
-    }
-    if (mode() === 'hang') {
-      return;
-    }
-    const isSingledOut =
-      network.loseNextReplyTo && request.url.includes(network.loseNextReplyTo);
-    const losesReply =
-      (mode() === 'loseReplies' || isSingledOut) &&
-      request.method !== 'OPTIONS';
-    if (losesReply) {
-      delete network.loseNextReplyTo;
-    }
+  }
+
+  function pass(request, body, response, mode) {
+    const isPreflight = request.method === 'OPTIONS';
+    const losesReply = mode() === 'loseReplies' && !isPreflight;
     const upstream = forward(
       request.url,
       {method: request.method, headers: request.headers, agent: false},
@@ -52,7 +42,7 @@ export async function faultyNetwork(stack) {
             .on('end', () => response.socket?.end('HTTP/1.1 502 Lost\r\n\r\n'));
         }
         response.writeHead(reply.statusCode, reply.headers);
-        const passes = () => mode() === 'up' || request.method === 'OPTIONS';
+        const passes = () => mode() === 'up' || isPreflight;
         reply.on('data', chunk => passes() && response.write(chunk));
         reply.on(
           'data',
@@ -65,17 +55,51 @@ export async function faultyNetwork(stack) {
     );
     upstream.on('error', () => response.destroy());
     response.on('close', () => upstream.destroy());
-    request.pipe(upstream);
+    upstream.end(body);
+  }
+
+  const proxy = createServer(async (request, response) => {
+    const {host} = new URL(request.url);
+    const body = await buffer(request).catch(() => null);
+    if (!body || ![preview, ...backend].includes(host)) {
+      return response.destroy();
+    }
+    if (host === preview) {
+      return pass(request, body, response, () => 'up');
+    }
+
+    const matches = fault =>
+      request.method !== 'OPTIONS' && fault?.pattern.test(request.url + body);
+    if (matches(awaited)) {
+      awaited.onStart();
+      set(awaited.mode);
+    }
+    const own = matches(singledOut) && singledOut.mode;
+    const mode = () => own || network.mode;
+    if (mode() === 'cut') {
+      return response.destroy();
+    }
+    open.add(response);
+    response.on('close', () => open.delete(response));
+    await sleep(network.delayMs);
+    if (mode() !== 'hang' && !response.destroyed) {
+      pass(request, body, response, mode);
+    }
   });
   await once(proxy.listen(0, LOOPBACK), 'listening');
 
   return Object.assign(network, {
     address: `http://${LOOPBACK}:${proxy.address().port}`,
-    set(mode) {
-      network.mode = mode;
-      if (mode === 'up' || mode === 'cut') {
-        open.forEach(response => response.destroy());
-      }
+    set,
+    /**
+     * Sets the mode as a request whose address or body matches goes out, and
+     * resolves then. Any sooner, and a background call may meet the fault first.
+     */
+    setAt: (pattern, mode) =>
+      new Promise(onStart => (awaited = {pattern, mode, onStart})),
+    /** For the requests that match and no others, until the next `set`. */
+    setFor(pattern, mode) {
+      singledOut = {pattern, mode};
     },
     close() {
       proxy.close();

@@ -81,6 +81,9 @@ export async function openPhone(
       });
       await button.click();
     },
+    /** Taps a button in the dialog or sheet that is on top. */
+    confirm: name =>
+      page.getByRole('dialog').getByRole('button', {name, exact: true}).click(),
     fill: (label, text) => phone.field(label).fill(text),
     choose: (label, value) => phone.field(label).selectOption(value),
     tab: name => page.getByRole('tab', {name}).click(),
@@ -107,10 +110,7 @@ export async function openPhone(
     async signOut() {
       await phone.tab(t('common.tabs.Profile'));
       await phone.tap(t('accounts.profile.signOut'));
-      await page
-        .getByRole('dialog')
-        .getByRole('button', {name: t('accounts.profile.signOut')})
-        .click();
+      await phone.confirm(t('accounts.profile.signOut'));
     },
     async close() {
       await context.close();
@@ -121,7 +121,10 @@ export async function openPhone(
   await page.goto(previewUrlOf(stack));
   if (user) {
     await phone.signIn(user);
-    await page.getByRole('tablist').waitFor();
+    await page
+      .getByRole('tablist')
+      .or(phone.heading(t('accounts.register.title')))
+      .waitFor();
   }
   const catalog = page.getByRole('tab', {name: t('common.tabs.Catalog')});
   if (role === 'buyer' && (await catalog.isVisible())) {
