@@ -1,4 +1,4 @@
-// Usage: run.ts all | jest [arguments] | e2e [arguments] | emulators
+// Usage: run.ts all | jest [arguments] | e2e [arguments] | faults [arguments] | emulators
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {onShutdown, runCommand} from '../dev/stack/lifetime';
@@ -20,7 +20,8 @@ async function exitCodeOf(program, ...args) {
 }
 
 const runJest = () => exitCodeOf('jest');
-const runBrowser = () => exitCodeOf('playwright', 'test', '--config=test/e2e');
+const runBrowser = (folder = 'e2e') =>
+  exitCodeOf('playwright', 'test', `--config=test/${folder}`);
 
 const PARTS = {
   all: {
@@ -30,6 +31,7 @@ const PARTS = {
   },
   jest: {preview: false, run: runJest},
   e2e: {preview: true, run: runBrowser},
+  faults: {preview: true, run: () => runBrowser('faults')},
   emulators: {
     preview: false,
     run: async () =>
