@@ -5,8 +5,7 @@ import {Refusal} from '../models/refusal';
 import {SECOND} from '../models/time';
 import {runTriggers, schedules} from './areas';
 import {WATCHED_DOCUMENTS} from './core/area';
-import {connectServer} from './core/connect';
-import type {Server, ServerServices} from './core/server';
+import type {Server} from './core/server';
 import {runAction} from './runAction';
 
 type Call = {action?: unknown; input?: unknown} | null;
@@ -14,12 +13,12 @@ type TriggerName = keyof typeof WATCHED_DOCUMENTS;
 
 /**
  * The deployed functions, which an entry exports as the group `caserito`.
- * `readServices` runs at the first call, since a deploy loads this file
+ * `connect` runs at the first call, since a deploy loads this file
  * without the environment.
  */
-export function createFunctions(readServices: () => ServerServices) {
+export function createFunctions(connect: () => Server) {
   let connected: Server | undefined;
-  const server = () => (connected ??= connectServer(readServices()));
+  const server = () => (connected ??= connect());
 
   const act = onCall<Call>(
     {memory: '1GiB', timeoutSeconds: 120},

@@ -1,7 +1,7 @@
 import {createFunctions} from '../../functions/createFunctions';
-import {localServerServices} from './localServerServices';
+import {connectLocally} from './connectLocally';
 
 export const caserito = createFunctions(() => {
   const {RATE_FEED_URL = '', MEDIA_FOLDER = ''} = process.env;
-  return localServerServices({RATE_FEED_URL, MEDIA_FOLDER});
+  return connectLocally({RATE_FEED_URL, MEDIA_FOLDER});
 });

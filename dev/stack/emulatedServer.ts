@@ -1,11 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {resolve} from 'node:path';
 import {initializeApp} from 'firebase-admin/app';
-import {connectServer} from '../../functions/core/connect';
-import {
-  localServerServices,
-  type LocalPlaces,
-} from '../functions/localServerServices';
+import {connectLocally} from '../functions/connectLocally';
+import type {LocalPlaces} from '../functions/localServerServices';
 import {addressOf, previewUrlOf, type StackSettings} from './settings';
 
 export const LOCAL_ONLY = {
@@ -24,8 +21,8 @@ export function emulatedServer(stack: StackSettings) {
     FIRESTORE_EMULATOR_HOST: addressOf(stack, 'firestore'),
     FIREBASE_AUTH_EMULATOR_HOST: addressOf(stack, 'auth'),
   });
-  return connectServer(
-    localServerServices(localPlacesOf(stack)),
+  return connectLocally(
+    localPlacesOf(stack),
     initializeApp({projectId: stack.projectId}, randomUUID()),
   );
 }
