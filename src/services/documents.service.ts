@@ -144,13 +144,17 @@ export function transact(
   ).finally(() => (abandoned = true));
 }
 
-/** Unlike `updateDoc`, it doesn't wait in a queue to land after the user gave up on it. */
+/**
+ * Unlike `updateDoc`, it doesn't wait in a queue to land after the user gave up
+ * on it. It reads first, so that one held up on the way can't undo a later edit.
+ */
 export const updateNow = <Model, Fields extends DocumentData>(
   backend: Backend,
   reference: DocumentReference<Model, Fields>,
   changes: UpdateData<Fields>,
 ) =>
   transact(backend, async transaction => {
+    await transaction.get(reference);
     transaction.update(reference, changes);
   });
 
@@ -158,7 +162,7 @@ interface AccountMark {
   otherId: string;
 }
 
-/** Sets or clears a favourite or a block, now or never. */
+/** Sets or clears a favourite or a block, in the way of `updateNow`. */
 export const markAccount = (
   backend: Backend,
   marks: CollectionReference<AccountMark, Stored<AccountMark>>,
@@ -167,6 +171,7 @@ export const markAccount = (
 ) =>
   transact(backend, async transaction => {
     const mark = doc(marks, otherId);
+    await transaction.get(mark);
     if (marked) {
       transaction.set(mark, {otherId});
     } else {

@@ -159,21 +159,37 @@ test('a product shows its lowest recent price, and says when it goes off sale', 
   await expect(buyer.text('This product is no longer on sale')).toBeVisible();
 });
 
-test('a rate that was said to fail never lands later', async ({
+test('a rate that was said to fail never lands over a later edit', async ({
   open,
   server,
 }) => {
   const {supplier} = await (await aTown(server)).shop({});
   const seller = await open(asSupplier(supplier));
-  seller.network.setFor(/:commit/, 'cut');
+  seller.network.setFor(/:commit/, 'hang');
   await editRate(seller, () => seller.fill('Your rate', '3.9'));
   await seller.back();
   await expect(seller.text(/^That wasn’t saved/)).toBeVisible();
 
-  seller.network.set('up');
+  await seller.network.recover();
   await seller.toggle('Visible to buyers').click();
   await expect(seller.toggle('Visible to buyers')).not.toBeChecked();
+  await seller.network.deliverLate(/:commit/);
   expect(
     (await suppliers(server).doc(supplier.id).get()).data().customRate,
   ).toBeNull();
+});
+
+test('with no signal, a storefront still shows how to reach the supplier', async ({
+  open,
+  server,
+}) => {
+  const town = await aTown(server);
+  await town.shop({}, {});
+  const buyer = await open({user: town.buyer});
+  await buyer.tap(/Arroz extra/);
+  await expect(buyer.button('View catalog')).toBeVisible();
+  await buyer.setOffline(true);
+  await buyer.tap('View catalog');
+  await expect(buyer.text(/^Nothing is saved here yet/)).toBeVisible();
+  await expect(buyer.button('Call')).toBeEnabled();
 });

@@ -39,10 +39,16 @@ async function repeatIfOffered(run) {
 
 async function neverArrives(run) {
   await expectFailure(run);
-  run.phone.network.set('up');
+  await run.phone.network.recover();
   await expectToStay(run, run.before);
   await run.write.kept?.(run.phone);
   await sendOnce(run);
+}
+
+async function arrivesAfterItsRetry(run) {
+  await neverArrives(run);
+  await run.phone.network.deliverLate(run.write.request);
+  await expectToStay(run, run.write.done);
 }
 
 async function replyIsLost(run) {
@@ -81,7 +87,7 @@ async function restartsAfterItArrives(run) {
 
 const FAULTS = [
   ['the network is cut', 'cut', neverArrives],
-  ['the server hangs', 'hang', neverArrives],
+  ['the server hangs, and takes it late', 'hang', arrivesAfterItsRetry],
   ['the reply is lost', 'loseReplies', replyIsLost],
   ['the app restarts before it arrives', 'hang', restartsBeforeItArrives],
   ['the app restarts after it arrives', 'loseReplies', restartsAfterItArrives],

@@ -1,8 +1,14 @@
 import {once} from 'node:events';
-import {createServer, request as forward} from 'node:http';
+import {createServer, request as httpRequest} from 'node:http';
 import {buffer} from 'node:stream/consumers';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {addressOf, LOOPBACK} from '../../dev/stack/settings';
+
+const forward = ({url, method, headers}, body, onReply) =>
+  httpRequest(url, {method, headers, agent: false}, onReply).end(body);
+
+const carries = ({url, method}, body, pattern) =>
+  method !== 'OPTIONS' && pattern?.test(url + body);
 
 /**
  * A proxy between one browser context and the emulators, for making faults.
@@ -18,6 +24,7 @@ export async function faultyNetwork(stack) {
   );
   const open = new Set();
   const network = {mode: 'up', delayMs: 0, documents: 0};
+  const held = [];
   let awaited, singledOut;
 
   function set(mode) {
@@ -31,31 +38,26 @@ export async function faultyNetwork(stack) {
   function pass(request, body, response, mode) {
     const isPreflight = request.method === 'OPTIONS';
     const losesReply = mode() === 'loseReplies' && !isPreflight;
-    const upstream = forward(
-      request.url,
-      {method: request.method, headers: request.headers, agent: false},
-      reply => {
-        if (losesReply) {
-          // Half a reply, since Chromium repeats a request that got none at all.
-          return reply
-            .resume()
-            .on('end', () => response.socket?.end('HTTP/1.1 502 Lost\r\n\r\n'));
-        }
-        response.writeHead(reply.statusCode, reply.headers);
-        const passes = () => mode() === 'up' || isPreflight;
-        reply.on('data', chunk => passes() && response.write(chunk));
-        reply.on(
-          'data',
-          chunk =>
-            (network.documents +=
-              String(chunk).split('"documentChange"').length - 1),
-        );
-        reply.on('end', () => passes() && response.end());
-      },
-    );
+    const upstream = forward(request, body, reply => {
+      if (losesReply) {
+        // Half a reply, since Chromium repeats a request that got none at all.
+        return reply
+          .resume()
+          .on('end', () => response.socket?.end('HTTP/1.1 502 Lost\r\n\r\n'));
+      }
+      response.writeHead(reply.statusCode, reply.headers);
+      const passes = () => mode() === 'up' || isPreflight;
+      reply.on('data', chunk => passes() && response.write(chunk));
+      reply.on(
+        'data',
+        chunk =>
+          (network.documents +=
+            String(chunk).split('"documentChange"').length - 1),
+      );
+      reply.on('end', () => passes() && response.end());
+    });
     upstream.on('error', () => response.destroy());
     response.on('close', () => upstream.destroy());
-    upstream.end(body);
   }
 
   const proxy = createServer(async (request, response) => {
@@ -68,13 +70,11 @@ export async function faultyNetwork(stack) {
       return pass(request, body, response, () => 'up');
     }
 
-    const matches = fault =>
-      request.method !== 'OPTIONS' && fault?.pattern.test(request.url + body);
-    if (matches(awaited)) {
+    if (carries(request, body, awaited?.pattern)) {
       awaited.onStart();
       set(awaited.mode);
     }
-    const own = matches(singledOut) && singledOut.mode;
+    const own = carries(request, body, singledOut?.pattern) && singledOut.mode;
     const mode = () => own || network.mode;
     if (mode() === 'cut') {
       return response.destroy();
@@ -82,7 +82,9 @@ export async function faultyNetwork(stack) {
     open.add(response);
     response.on('close', () => open.delete(response));
     await sleep(network.delayMs);
-    if (mode() !== 'hang' && !response.destroyed) {
+    if (mode() === 'hang') {
+      held.push({request, body});
+    } else if (!response.destroyed) {
       pass(request, body, response, mode);
     }
   });
@@ -100,6 +102,21 @@ export async function faultyNetwork(stack) {
     /** For the requests that match and no others, until the next `set`. */
     setFor(pattern, mode) {
       singledOut = {pattern, mode};
+    },
+    /** Ends a hang. Chromium resends what is dropped unanswered, so it meets a cut first. */
+    async recover() {
+      set('cut');
+      await sleep(1000);
+      set('up');
+    },
+    /** Lets the first matching request that met a hang reach the server after all. */
+    deliverLate(pattern) {
+      const {request, body} = held.find(each =>
+        carries(each.request, each.body, pattern),
+      );
+      return new Promise(done =>
+        forward(request, body, reply => reply.resume().on('end', done)),
+      );
     },
     close() {
       proxy.close();
