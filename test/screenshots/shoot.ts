@@ -14,10 +14,12 @@ export const VARIANTS = {
   'tablet-light-es': {world: 'sample', size: [820, 1180], colorScheme: 'light', language: 'es'},
   '320-long-names': {world: 'extreme', size: [320, 640], colorScheme: 'light', language: 'es'},
   '390-large-text': {world: 'extreme', size: [390, 844], colorScheme: 'dark', language: 'en', largeText: true},
+  '360-offline': {world: 'sample', size: [360, 740], colorScheme: 'light', language: 'es', losesSignal: true},
   '360-empty': {world: 'empty', size: [360, 740], colorScheme: 'light', language: 'es'},
 };
 
 const SETTLE_MS = 450;
+const RECONNECT_MS = 1500;
 
 /** Tours one variant, and returns what its checks found. */
 export async function shoot(name, {browser, server, stack, world}) {
@@ -26,6 +28,7 @@ export async function shoot(name, {browser, server, stack, world}) {
     colorScheme,
     language,
     largeText,
+    losesSignal,
   } = VARIANTS[name];
   const findings = [];
   let count = 0;
@@ -55,6 +58,10 @@ export async function shoot(name, {browser, server, stack, world}) {
         .getByRole('progressbar', {name: phone.t('common.loading')})
         .first()
         .waitFor({state: 'hidden'});
+      const drops = losesSignal && (await page.evaluate('navigator.onLine'));
+      if (drops) {
+        await phone.setOffline(true);
+      }
       if (largeText) {
         await enlargeText(page);
       }
@@ -71,6 +78,10 @@ export async function shoot(name, {browser, server, stack, world}) {
         await page.mouse.wheel(0, height * 0.75);
         await page.waitForTimeout(SETTLE_MS);
         await save(`${screen}-further`);
+      }
+      if (drops) {
+        await phone.setOffline(false);
+        await page.waitForTimeout(RECONNECT_MS);
       }
     }
 

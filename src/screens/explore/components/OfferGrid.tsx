@@ -1,6 +1,11 @@
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, useWindowDimensions} from 'react-native';
+import {
+  ActivityIndicator,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import type {Point} from '../../../../models/geo/point';
 import type {Offer} from '../../../../models/listings/offer';
 import {CardList} from '../../../components/CardList';
@@ -54,49 +59,56 @@ export function OfferGrid({results, origin, header, empty, onOpen}: Props) {
     setRefreshing(false);
   }
 
+  const grid = (
+    <Loaded from={results} skeleton={<GridSkeleton />}>
+      {offers => (
+        <CardList
+          key={results.key}
+          data={offers}
+          numColumns={Math.max(1, fitting)}
+          renderItem={({item}) => (
+            <OfferCard
+              offer={item}
+              now={results.now}
+              origin={origin}
+              onOpen={open}
+            />
+          )}
+          ItemSeparatorComponent={null}
+          ListHeaderComponent={
+            <Column gap={8}>
+              {header}
+              <OldRateNote offers={offers} now={results.now} />
+            </Column>
+          }
+          ListHeaderComponentStyle={styles.header}
+          ListEmptyComponent={empty}
+          ListFooterComponent={
+            results.loadingMore ? (
+              <ActivityIndicator
+                aria-label={t('common.loading')}
+                color={colors.primary}
+              />
+            ) : null
+          }
+          onEndReached={results.showMore}
+          refreshing={refreshing}
+          onRefresh={refresh}
+          contentContainerStyle={styles.grid}
+        />
+      )}
+    </Loaded>
+  );
   return (
     <>
-      {!results.data && header && (
-        <Column style={styles.loneHeader}>{header}</Column>
+      {results.data ? (
+        grid
+      ) : (
+        <ScrollView tabIndex={0}>
+          <Column style={styles.loneHeader}>{header}</Column>
+          {grid}
+        </ScrollView>
       )}
-      <Loaded from={results} skeleton={<GridSkeleton />}>
-        {offers => (
-          <CardList
-            key={results.key}
-            data={offers}
-            numColumns={Math.max(1, fitting)}
-            renderItem={({item}) => (
-              <OfferCard
-                offer={item}
-                now={results.now}
-                origin={origin}
-                onOpen={open}
-              />
-            )}
-            ItemSeparatorComponent={null}
-            ListHeaderComponent={
-              <Column gap={8}>
-                {header}
-                <OldRateNote offers={offers} now={results.now} />
-              </Column>
-            }
-            ListHeaderComponentStyle={styles.header}
-            ListEmptyComponent={empty}
-            ListFooterComponent={
-              results.loadingMore ? (
-                <ActivityIndicator
-                  aria-label={t('common.loading')}
-                  color={colors.primary}
-                />
-              ) : null
-            }
-            onEndReached={results.showMore}
-            refreshing={refreshing}
-            onRefresh={refresh}
-            contentContainerStyle={styles.grid}
-          />
-        )}
-      </Loaded>
       <CompareTray />
     </>
   );
