@@ -21,7 +21,7 @@ export async function addAccount(
   const user = await register(server, identity, {
     displayName,
     country: 'PE',
-    city: {name: 'Lima', region: 'Lima Province', lat: -12.0432, lng: -77.0282},
+    city: {name: 'Lima', region: 'Lima', lat: -12.0432, lng: -77.0282},
     localCurrency: 'PEN',
     language: 'en',
   });

@@ -31,7 +31,7 @@ export function SendButton({failure, second, ...button}: Props) {
         )}
         <Button grow {...button} disabled={button.disabled || !online} />
       </Row>
-      {!online && !failure && (
+      {!online && !failure && !button.small && (
         <Txt kind="caption" color="muted" align="center">
           {t('common.needsConnection')}
         </Txt>

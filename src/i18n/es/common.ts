@@ -29,7 +29,7 @@ export const common: typeof english = {
   offline: 'Sin conexión',
   offlineBanner: 'Sin conexión. Ves lo guardado en este teléfono.',
   unreachableBanner: 'Sin conexión con el servidor. Ves lo guardado.',
-  needsConnection: 'Estás sin conexión y esto la necesita.',
+  needsConnection: 'Necesitas conexión para hacer esto.',
   offlineState:
     'Aún no hay nada guardado aquí. Se cargará cuando vuelva la conexión.',
   loadFailed: 'No se pudo cargar',

@@ -92,7 +92,7 @@ export function CompareTable({contenders, byUnit}: Props) {
             />
             <Txt kind="name">{offer.name}</Txt>
             {cheapest && <Badge tone="success" label={cheapest} />}
-            <StockBadge stock={offer.stock} />
+            {offer.stock === 0 && <StockBadge stock={0} />}
           </>
         ),
         'top',
@@ -137,6 +137,7 @@ export function CompareTable({contenders, byUnit}: Props) {
           </Txt>
         </>
       ))}
+      {row(({offer}) => offer.stock > 0 && <StockBadge stock={offer.stock} />)}
       {row(
         ({offer: {id, name}}) => (
           <Row gap={0}>
