@@ -30,6 +30,12 @@ async function isGrantedBy(ask: typeof checkMultiple) {
 
 const isAllowed = () => isGrantedBy(checkMultiple).catch(() => false);
 
+// Asked for its best, iOS takes ten seconds even after a good fix.
+const ACCURACY = {
+  rough: {android: 'balanced', ios: 'hundredMeters'},
+  exact: {android: 'high', ios: 'nearestTenMeters'},
+} as const;
+
 const readOnce = (precision: Precision) =>
   new Promise<PositionOutcome>(resolve =>
     Geolocation.getCurrentPosition(
@@ -47,9 +53,9 @@ const readOnce = (precision: Precision) =>
               : 'unavailable',
         }),
       {
-        enableHighAccuracy: precision === 'exact',
+        accuracy: ACCURACY[precision],
         // Both default to infinity.
-        timeout: POSITION_TIMEOUT_MS,
+        timeout: POSITION_TIMEOUT_MS[precision],
         maximumAge: precision === 'exact' ? 0 : MINUTE,
         // Android reads with whatever is switched on, and asks nothing more.
         showLocationDialog: false,

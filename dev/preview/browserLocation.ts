@@ -10,7 +10,10 @@ export const browserLocation: LocationSource = {
   readPosition: precision =>
     new Promise(resolve => {
       // The browser's own timeout doesn't run while its question is open.
-      setTimeout(() => resolve({status: 'unavailable'}), POSITION_TIMEOUT_MS);
+      setTimeout(
+        () => resolve({status: 'unavailable'}),
+        POSITION_TIMEOUT_MS[precision],
+      );
       navigator.geolocation.getCurrentPosition(
         ({coords}) =>
           resolve({

@@ -45,11 +45,11 @@ async function readWeights(server: Server, supplier: Supplier, sales: Amounts) {
     currencies.length > 1 ? (await currentRates(server).get()).data() : null;
   return currencies.map(currency => ({
     currency,
-    // With no rate, amounts in one currency still keep their order.
+    // Amounts with no rate come last, and keep their order.
     rate: Number(
       rateOf(
         findConversion(currency, localCurrency, table?.rates ?? {}, supplier),
-      ) ?? 1,
+      ) ?? Number.EPSILON,
     ),
   }));
 }

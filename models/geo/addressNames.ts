@@ -16,6 +16,8 @@ const NAMED_STREET = new RegExp(
 );
 // "Arequipa 1234". Five digits or more are a postcode.
 const BARE_STREET = /^[^\d,]+\d{1,4}(?!\d)/;
+// "Córdoba y Corrientes".
+const CORNER = /^\D+ y \D+$/;
 
 /** Beside one of these, a known name is only a piece of an unknown one. */
 const JOINS_NEXT = /^(?:de|del|el|la|las|los|nueva|nuevo|new|san|santa|villa)$/;
@@ -66,33 +68,45 @@ function termsBesideStreet(index: PlaceIndex, address: string) {
     if (index.byName.has(part)) {
       return {text: part, known: true};
     }
-    const rest = part.replace(NAMED_STREET, ',');
+    const rest = part.replace(CORNER, ',').replace(NAMED_STREET, ',');
     return (part === withHouseNumber ? rest.replace(BARE_STREET, ',') : rest)
       .split(/(,)/)
       .flatMap(run => (run === ',' ? STREET : termsOf(index, run)));
   });
 }
 
-const namesAmong = (terms: Term[]) =>
-  terms.filter(term => term.known).map(term => term.text);
+/** A country's name can be a region's or a village's too, and at the end it is neither. */
+function namesAmong({countryNames}: PlaceIndex, terms: Term[]) {
+  const names = terms.filter(term => term.known).map(term => term.text);
+  return names.length > 1 &&
+    countryNames.includes(names[names.length - 1] ?? '')
+    ? names.slice(0, -1)
+    : names;
+}
 
 /** In the order in which they were written. */
 export const placeNamesIn = (index: PlaceIndex, address: string) =>
-  namesAmong(termsBesideStreet(index, address));
+  namesAmong(index, termsBesideStreet(index, address));
 
 export const namesAnywhereIn = (index: PlaceIndex, address: string) =>
-  namesAmong(partsOf(address).flatMap(part => termsOf(index, part)));
+  namesAmong(
+    index,
+    partsOf(address).flatMap(part => termsOf(index, part)),
+  );
 
-/** Whether a word that may be a district the table lacks comes just before `name`. */
-export function followsUnknownName(
-  index: PlaceIndex,
-  address: string,
-  name: string,
-) {
-  const terms = termsBesideStreet(index, address);
-  const before =
-    terms[terms.findIndex(each => each.known && each.text === name) - 1];
+const POSTCODE = /^\d{5,}$/;
+const DISTRICT = /^(?!(?:piso|local|norte|sur|este|oeste)$)\D{3,}$/;
+const MILESTONE = /\b(?:km|kilometro) ?\d/;
+
+/** Whether the address lies out on a highway from `name`, or in a district that the table lacks. */
+export function liesAwayFrom(index: PlaceIndex, address: string, name: string) {
+  const terms = termsBesideStreet(index, address).filter(
+    ({text}) => !POSTCODE.test(text),
+  );
+  const at = terms.findIndex(each => each.known && each.text === name);
+  const before = terms[at - 1]?.text ?? '';
   return (
-    !!before && !index.regions.has(before.text) && /^\D{3,}$/.test(before.text)
+    MILESTONE.test(plainWords(address)) ||
+    (DISTRICT.test(before) && !index.regions.has(before))
   );
 }

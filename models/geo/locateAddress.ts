@@ -1,11 +1,7 @@
 import type {Place} from '../accounts/user';
 import {unique} from '../collections';
 import {keyOf} from '../search/words';
-import {
-  followsUnknownName,
-  namesAnywhereIn,
-  placeNamesIn,
-} from './addressNames';
+import {liesAwayFrom, namesAnywhereIn, placeNamesIn} from './addressNames';
 import {isCapital, type IndexedPlace, type PlaceIndex} from './placeIndex';
 import {distanceKm, type Point} from './point';
 
@@ -124,7 +120,7 @@ export function surePlace(index: PlaceIndex, address: string, near: Point) {
   return best &&
     !other &&
     isLikely(best) &&
-    !followsUnknownName(index, address, best.name)
+    !liesAwayFrom(index, address, best.name)
     ? best.place
     : null;
 }

@@ -43,7 +43,7 @@ function shortNamesOf({place, name}: IndexedPlace) {
 const squareOf = ({lat, lng}: Point, north = 0, east = 0) =>
   `${Math.floor(lat * 10) + north} ${Math.floor(lng * 10) + east}`;
 
-export function indexPlaces(places: Place[]) {
+export function indexPlaces(places: Place[], countryNames: string[]) {
   const all = [...groupBy(places, place => place.region)].flatMap(
     ([regionName, members]) => {
       const region = withoutKind(plainWords(regionName));
@@ -59,6 +59,7 @@ export function indexPlaces(places: Place[]) {
   );
   return {
     all,
+    countryNames: countryNames.map(plainWords),
     byName: groupBy(all, entry => entry.name),
     byShortName: groupBy(shortened, entry => entry.name),
     bySquare: groupBy(places, place => squareOf(place)),

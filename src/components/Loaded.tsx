@@ -93,7 +93,11 @@ export function Loaded<Data>({
 
 const useStyles = themedStyles(colors =>
   StyleSheet.create({
-    failure: {paddingHorizontal: GUTTER, paddingTop: 8},
+    failure: {
+      paddingHorizontal: GUTTER,
+      paddingTop: 8,
+      backgroundColor: colors.background,
+    },
     updating: {
       position: 'absolute',
       top: 8,

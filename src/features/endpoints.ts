@@ -3,7 +3,12 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import {isReason, type Reason} from '../../models/refusal';
 import type {AppServices} from '../services/appServices';
 import type {Feed} from '../services/documents.service';
-import {inTime, isOffline, reasonOf} from '../services/failure.service';
+import {
+  inTime,
+  isFromCallable,
+  isOffline,
+  reasonOf,
+} from '../services/failure.service';
 import type {api} from './api';
 import {serverFellSilent} from './connection/connectionSlice';
 import type {WithSession} from './session/sessionSlice';
@@ -43,8 +48,8 @@ const scopeOf = ({extra, getState}: StoreAccess): Scope => ({
 });
 
 /**
- * Each return of the connection repeats the failed queries. One that is still
- * unanswered, as when only the functions are down, must not end it again.
+ * Each return of the connection repeats the failed queries. A callable that fails
+ * again means that only the functions are down, and must not end it once more.
  */
 function wasUnanswered({getState, queryCacheKey = ''}: StoreAccess) {
   const {queries} = (getState() as {api: ReturnType<typeof api.reducer>}).api;
@@ -62,7 +67,8 @@ export function fromService<Result, Arg = void>(
         return {data: ((await run(scopeOf(store), arg)) ?? null) as Result};
       } catch (thrown) {
         const error = reasonOf(thrown);
-        if (isOffline(error) && !wasUnanswered(store)) {
+        const isKnown = isFromCallable(thrown) && wasUnanswered(store);
+        if (isOffline(error) && !isKnown) {
           store.dispatch(serverFellSilent());
         }
         return {error};

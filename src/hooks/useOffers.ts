@@ -12,11 +12,17 @@ import {bothLoaded, useLoadable} from './useLoadable';
 import {useOnReturn} from './useOnReturn';
 import {useMarketRates, useSupplier} from './useSuppliers';
 
-/** Today's offers for these products, read again on each return, and a page a minute while in front. */
+interface Options {
+  storeAs?: string;
+  /** A page a minute while in front. Not for an order, whose buyer must confirm a new price. */
+  polls?: boolean;
+}
+
+/** Today's offers for these products, read again on each return to the screen. */
 export function useOffers(
   productIds: string[],
   currency: string,
-  storeAs?: string,
+  {storeAs, polls}: Options = {},
 ) {
   const pageCount = Math.ceil(productIds.length / SEARCH_PAGE);
   const offers = useLoadable(
@@ -24,7 +30,7 @@ export function useOffers(
       {productIds, currency},
       {
         refetchOnMountOrArgChange: true,
-        pollingInterval: useIsFocused() ? pageCount * MINUTE : 0,
+        pollingInterval: useIsFocused() && polls ? pageCount * MINUTE : 0,
       },
     ),
     storeAs && `${storeAs}/${currency}`,

@@ -51,9 +51,11 @@ export function RootNavigator() {
   useBackgroundWork();
   const {uid, user, unregistered} = useAppSelector(state => state.session);
   const role = useAppSelector(selectRole);
-  // Who said, while registering, that they sell.
-  const [sellerId, setSellerId] = useState<string | null>(null);
-  const sells = sellerId === uid && !user?.roles.includes('supplier');
+  // Said while registering, and it lasts until there is a business or a sign-out.
+  const [sells, setSells] = useState(false);
+  if (sells && (!uid || role === 'supplier')) {
+    setSells(false);
+  }
 
   if (!uid) {
     return (
@@ -64,10 +66,7 @@ export function RootNavigator() {
   }
   if (!user) {
     return unregistered ? (
-      <RegisterScreen
-        sells={sells}
-        onSells={does => setSellerId(does ? uid : null)}
-      />
+      <RegisterScreen sells={sells} onSells={setSells} />
     ) : (
       <OpeningScreen />
     );

@@ -1,9 +1,9 @@
 import type {Point} from '../../models/geo/point';
 
-export const POSITION_TIMEOUT_MS = 8000;
-
 /** `exact` uses GPS, which is slow or silent indoors. */
 export type Precision = 'rough' | 'exact';
+
+export const POSITION_TIMEOUT_MS = {rough: 8000, exact: 20_000};
 
 export type PositionOutcome =
   | {status: 'found'; point: Point; withinMetres: number}

@@ -162,7 +162,7 @@ interface AccountMark {
   otherId: string;
 }
 
-/** Sets or clears a favourite or a block, in the way of `updateNow`. */
+/** Sets or clears a favourite or a block, without waiting in a queue. */
 export const markAccount = (
   backend: Backend,
   marks: CollectionReference<AccountMark, Stored<AccountMark>>,
@@ -171,7 +171,6 @@ export const markAccount = (
 ) =>
   transact(backend, async transaction => {
     const mark = doc(marks, otherId);
-    await transaction.get(mark);
     if (marked) {
       transaction.set(mark, {otherId});
     } else {

@@ -74,6 +74,9 @@ export function reasonOf(error: unknown): Reason {
 export const isDenied = (error: unknown) =>
   error instanceof FirebaseError && error.code === 'permission-denied';
 
+export const isFromCallable = (error: unknown) =>
+  error instanceof FirebaseError && error.code.startsWith('functions/');
+
 export const isOffline = (failure: Reason | null | undefined) =>
   failure?.code === 'common.refusals.offline';
 

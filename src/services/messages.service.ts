@@ -20,6 +20,7 @@ import {
   type Thread,
 } from '../../models/messages/message';
 import {Refusal} from '../../models/refusal';
+import {MINUTE} from '../../models/time';
 import type {Backend} from './backend.service';
 import {
   collectionOf,
@@ -30,6 +31,9 @@ import {
   type Feed,
 } from './documents.service';
 import {inTime, isDenied} from './failure.service';
+
+/** How far ahead a phone's clock may well be. */
+const CLOCK_ERROR_MS = 5 * MINUTE;
 
 const messages = (backend: Backend) =>
   collectionOf<Message>(backend, 'messages');
@@ -147,7 +151,7 @@ export async function sendMessage(
       ),
     );
     throw new Refusal(
-      pause && pause.endsAt > Date.now()
+      pause && pause.endsAt > Date.now() - CLOCK_ERROR_MS
         ? 'common.refusals.tooOften'
         : 'messages.refusals.notDelivered',
     );

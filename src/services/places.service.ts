@@ -4,6 +4,7 @@ import {
   regionLabel,
   type PlaceIndex,
 } from '../../models/geo/placeIndex';
+import {countryName, LANGUAGES} from '../../models/regions/regions';
 import {placeLoaders} from '../assets/places/loaders';
 
 let loaded: {country: string; index: PlaceIndex} | undefined;
@@ -20,7 +21,13 @@ export async function loadPlaces(country: string): Promise<PlaceIndex> {
         lng,
       })),
     );
-    loaded = {country, index: indexPlaces(places)};
+    loaded = {
+      country,
+      index: indexPlaces(
+        places,
+        LANGUAGES.map(language => countryName(country, language)),
+      ),
+    };
   }
   return loaded.index;
 }

@@ -32,15 +32,15 @@ test('asks for permission, then reads once within a time limit', async () => {
   for (const permission of requestMultiple.mock.lastCall[0]) {
     expect(permission).toMatch(new RegExp(`^${Platform.OS}.*LOCATION`));
   }
-  expect(read.mock.lastCall[2].timeout).toBe(POSITION_TIMEOUT_MS);
+  expect(read.mock.lastCall[2].timeout).toBe(POSITION_TIMEOUT_MS.rough);
 });
 
 test('only an exact position switches GPS on, and it is never an old one', async () => {
   await deviceLocation.readPosition('rough');
-  expect(read.mock.lastCall[2].enableHighAccuracy).toBe(false);
+  expect(read.mock.lastCall[2].accuracy.android).toBe('balanced');
   await deviceLocation.readPosition('exact');
   expect(read.mock.lastCall[2]).toMatchObject({
-    enableHighAccuracy: true,
+    accuracy: {android: 'high', ios: 'nearestTenMeters'},
     maximumAge: 0,
   });
 });

@@ -10,7 +10,11 @@ import {liveServer} from '../support/servers';
 const server = liveServer();
 const locationAt = point => ({
   isAllowed: async () => false,
-  readPosition: jest.fn(async () => ({status: 'found', point})),
+  readPosition: jest.fn(async () => ({
+    status: 'found',
+    point,
+    withinMetres: 30,
+  })),
 });
 
 test('with no map, the list leads to a supplier and a message', async () => {

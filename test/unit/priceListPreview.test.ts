@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {importOf, previewImport} from '../../models/priceLists/preview';
+import {productDetailsSchema} from '../../models/products/schemas';
 import {readRows} from '../support/tables';
 
 const product = (id, code, name, fields) => ({
@@ -180,12 +181,15 @@ test('whatever was imported before, importing a list twice changes nothing the s
   );
 });
 
-test('a stored name with an invisible character is still the same product', () => {
-  const catalog = [product('a', '', 'Arroz\u200b extra')];
-  expect(preview(catalog, [HEADER, '|Arroz extra|11'])).toMatchObject({
-    added: [],
-    changed: {a: {price: '11.00'}},
+test('a name pasted with an invisible character matches its exported row', () => {
+  const name = productDetailsSchema.validateSyncAt('name', {
+    name: 'Arroz\u200b extra',
   });
+  const {added, changed} = preview(
+    [product('a', '', name)],
+    [HEADER, '|Arroz extra|11'],
+  );
+  expect([added, changed]).toEqual([[], {a: {price: '11.00'}}]);
 });
 
 test('a row marked as not published says that its product stays on sale', () => {

@@ -27,4 +27,5 @@ export const compare = {
     unitPrice: 'Unit price',
   },
   noUnit: 'No pack size given',
+  notSaved: 'No price for “{{name}}” is saved on this phone.',
 };

@@ -30,4 +30,5 @@ export const compare: typeof english = {
     unitPrice: 'Precio unitario',
   },
   noUnit: 'Sin contenido indicado',
+  notSaved: 'No hay un precio de «{{name}}» guardado en este teléfono.',
 };

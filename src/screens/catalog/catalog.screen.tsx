@@ -32,7 +32,9 @@ export function CatalogScreen() {
   const format = useFormat();
   const {navigate} = useAppNavigation();
   const [text, setText] = useState('');
-  const [filter, setFilter] = useTabFilter<CatalogFilter>('all');
+  const [filter, setFilter] = useTabFilter<CatalogFilter>('all', () =>
+    setText(''),
+  );
   const [restocked, setRestocked] = useState<Product | null>(null);
   const selection = useSelection();
   const quoteOf = useOwnQuotes();

@@ -21,13 +21,14 @@ import {useAppDispatch, useAppSelector} from '../../store';
 import {GridSkeleton} from '../explore/skeleton';
 import {CompareTable} from './components/CompareTable';
 
-function Comparison({
-  compared,
-  offers,
-}: {
+interface Props {
   compared: Compared[];
   offers: Offer[];
-}) {
+  /** From the last comparison, which may have been of other products. */
+  isStored: boolean;
+}
+
+function Comparison({compared, offers, isStored}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
@@ -54,7 +55,7 @@ function Comparison({
           <Notice
             key={id}
             tone="warning"
-            text={t('compare.gone', {name})}
+            text={t(isStored ? 'compare.notSaved' : 'compare.gone', {name})}
             action={{
               label: t('compare.removeShort'),
               onPress: () => dispatch(removedFromCompare(id)),
@@ -111,17 +112,26 @@ export function CompareScreen() {
   // Removed products stay in the query, so that removing needs no signal.
   const [opened] = useState(compared);
   const ids = unique([...opened, ...compared].map(({id}) => id));
-  const offers = useOffers(ids, useAccount().localCurrency, 'compare');
-  // The last comparison can't tell whether a product that it lacks is on sale.
-  const isAnother =
+  const offers = useOffers(ids, useAccount().localCurrency, {
+    storeAs: 'compare',
+    polls: true,
+  });
+  const awaitsMore =
     offers.isStored &&
+    offers.loading &&
     !ids.every(id => offers.data?.some(each => each.id === id));
   return (
     <Screen title={t('compare.title')}>
       <Loaded
-        from={isAnother ? {...offers, data: undefined} : offers}
+        from={awaitsMore ? {...offers, data: undefined} : offers}
         skeleton={<GridSkeleton />}>
-        {loaded => <Comparison compared={compared} offers={loaded} />}
+        {loaded => (
+          <Comparison
+            compared={compared}
+            offers={loaded}
+            isStored={offers.isStored}
+          />
+        )}
       </Loaded>
     </Screen>
   );

@@ -14,10 +14,14 @@ import {useOffers} from '../../hooks/useOffers';
 import {useRequestsOfItems} from '../../hooks/useSentItems';
 
 /** Today's offers for a list's linked items, in the list's currency. */
-export const useListOffers = ({list, items}: ListWithItems) =>
+export const useListOffers = (
+  {list, items}: ListWithItems,
+  {polls = false} = {},
+) =>
   useOffers(
     useEverSeen(items.flatMap(item => item.link?.productId ?? [])),
     list.currency,
+    {polls},
   );
 
 /** The list follows its requests however they arrive, since a reply can be lost. */
@@ -35,7 +39,7 @@ export function useFollowRequests(
 export function useItemNews(view: ListWithItems) {
   const {items} = view;
   const now = useNow();
-  const offers = useListOffers(view).data;
+  const offers = useListOffers(view, {polls: true}).data;
   const requests = useRequestsOfItems(items).data;
   useFollowRequests(view, requests);
   return useMemo(() => {

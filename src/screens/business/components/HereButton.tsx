@@ -3,9 +3,14 @@ import type {Point} from '../../../../models/geo/point';
 import {Button} from '../../../components/Button';
 import {useLocate} from '../../../hooks/useLocate';
 
-export function HereButton({onFound}: {onFound(point: Point): void}) {
+interface Props {
+  onFound(point: Point): void;
+  withinMetres?: number;
+}
+
+export function HereButton({onFound, withinMetres}: Props) {
   const {t} = useTranslation();
-  const {locate, locating} = useLocate('exact', onFound);
+  const {locate, locating} = useLocate('exact', onFound, withinMetres);
   return (
     <Button
       small

@@ -28,6 +28,9 @@ export type TypedBusiness = Omit<Business, 'position' | 'category'> & {
   category: Business['category'] | '';
 };
 
+/** With no map to correct it on, a pin further off leads to another block. */
+const PIN_METRES = 100;
+
 /** By how many places the address may mean. */
 const HINTS = ['hint', 'unsure'] as const;
 
@@ -130,7 +133,7 @@ export function LocationFields({form}: {form: Form<TypedBusiness>}) {
           }}
         />
       ) : (
-        <HereButton onFound={moveTo} />
+        <HereButton onFound={moveTo} withinMetres={PIN_METRES} />
       )}
       {MapSurface && pinning && (
         <PinSheet
