@@ -1,5 +1,6 @@
 import {bindActionCreators} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
 import type {Loadable} from '../components/Loaded';
 import {listEdits} from '../features/lists/listEdits';
 import {listsRetried} from '../features/lists/listsSlice';
@@ -27,7 +28,7 @@ function useFromLedger<Data>(data: Data, isEmpty: boolean): Loadable<Data> {
 }
 
 export function useLists() {
-  const lists = useAppSelector(selectLists);
+  const lists = useAppSelector(selectLists, shallowEqual);
   return useFromLedger(lists, lists.length === 0);
 }
 

@@ -41,7 +41,10 @@ function merged(ledger: Ledger, remote: Stamped) {
     copy.updatedAt[field] = stamp;
     delete copy.outbox[field];
   }
-  return copy;
+  return known &&
+    news.every(([field]) => known.values[field] === copy.values[field])
+    ? {...copy, values: known.values}
+    : copy;
 }
 
 /**

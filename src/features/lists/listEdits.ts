@@ -27,7 +27,7 @@ import {copyAt} from '../../sync/ledger';
 import {withEdits} from '../../sync/merge';
 import type {Thunk} from '../thunk';
 import {itemsAdded, ledgerChanged, type WithLists} from './listsSlice';
-import {selectList, selectLists} from './listViews';
+import {selectAllViews, selectList} from './listViews';
 
 type Edit<Result = void> = Thunk<Result, WithLists>;
 type Undo = () => void;
@@ -88,7 +88,7 @@ export const listEdits = {
       items: NewItem[] = [],
     ): Edit<string> =>
     (dispatch, getState) => {
-      const lists = selectLists(getState());
+      const lists = selectAllViews(getState());
       checkRoom(lists, null, items.length);
       const id = randomId();
       const position = positionAfter(lists[0]?.list.position ?? 0, id);
@@ -128,7 +128,7 @@ export const listEdits = {
     (listId: string, items: NewItem[]): Edit =>
     (dispatch, getState) => {
       const target = existingList(getState(), listId);
-      checkRoom(selectLists(getState()), target, items.length);
+      checkRoom(selectAllViews(getState()), target, items.length);
       const last = target.items[target.items.length - 1];
       dispatch(record(creationsOf(listId, items, last?.position)));
       dispatch(itemsAdded(listId));
@@ -194,7 +194,11 @@ export const listEdits = {
     (item: ListItem, rest: Decimal): Edit<string> =>
     (dispatch, getState) => {
       const {listId} = item;
-      checkRoom(selectLists(getState()), existingList(getState(), listId), 1);
+      checkRoom(
+        selectAllViews(getState()),
+        existingList(getState(), listId),
+        1,
+      );
       const id = randomId();
       const quantity = Big(item.quantity).minus(rest).toFixed();
       dispatch(

@@ -25,7 +25,7 @@ export function ListsScreen() {
             <CardList
               data={lists}
               renderItem={({item}) => (
-                <ListCard view={item} actions={actionsFor(item)} />
+                <ListCard listId={item.id} actionsFor={actionsFor} />
               )}
               ListEmptyComponent={
                 <EmptyState

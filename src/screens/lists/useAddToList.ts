@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import type {Offer} from '../../../models/listings/offer';
+import type {ShoppingList} from '../../../models/lists/list';
 import {linkedTo, offerIn} from '../../../models/lists/prices';
 import {addToListSchema} from '../../../models/lists/schemas';
 import {useOverlays} from '../../components/overlays/overlayContext';
 import {useAccount} from '../../context/accountContext';
-import type {ListView} from '../../features/lists/listViews';
+import {selectList} from '../../features/lists/listViews';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useForm} from '../../hooks/useForm';
 import {useListEdits} from '../../hooks/useLists';
@@ -14,7 +15,7 @@ import {useAppSelector} from '../../store';
 
 export function useAddToList(
   offer: Offer,
-  lists: ListView[],
+  lists: ShoppingList[],
   onAdded: () => void,
 ) {
   const {t} = useTranslation();
@@ -28,11 +29,11 @@ export function useAddToList(
   const lastUsedId = useAppSelector(state => state.lists.lastAddedTo);
 
   function targetOf(listId: string | null) {
-    const view = lists.find(({id}) => id === listId);
-    const currency = view?.list.currency ?? localCurrency;
+    const list = lists.find(({id}) => id === listId);
+    const currency = list?.currency ?? localCurrency;
     const priced = offerIn(currency, offer, rates, supplier);
     return {
-      view,
+      list,
       currency,
       conversion: priced.conversion,
       ...linkedTo(priced, now),
@@ -42,13 +43,13 @@ export function useAddToList(
   const form = useForm({
     schema: addToListSchema,
     initial: {
-      listId: (targetOf(lastUsedId).view ?? lists[0])?.id ?? '',
+      listId: (targetOf(lastUsedId).list ?? lists[0])?.id ?? '',
       name: '',
       quantity: '1',
       estPrice: '',
     },
     async save({name, quantity, ...typed}) {
-      const {view, currency, link, estPrice} = targetOf(typed.listId);
+      const {list, currency, link, estPrice} = targetOf(typed.listId);
       const item = {
         label: offer.name,
         quantity,
@@ -62,7 +63,7 @@ export function useAddToList(
       }
       onAdded();
       toast({
-        text: t('lists.addTo.done', {name: view?.list.name ?? name}),
+        text: t('lists.addTo.done', {name: list?.name ?? name}),
         action: {
           label: t('lists.addTo.view'),
           onPress: () => navigate('ListDetail', {listId}),
@@ -71,5 +72,6 @@ export function useAddToList(
     },
   });
 
-  return {form, ...targetOf(form.values.listId)};
+  const view = useAppSelector(state => selectList(state, form.values.listId));
+  return {form, view, ...targetOf(form.values.listId)};
 }

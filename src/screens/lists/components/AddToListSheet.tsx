@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Offer} from '../../../../models/listings/offer';
+import type {ShoppingList} from '../../../../models/lists/list';
 import {listedPacks} from '../../../../models/lists/review';
 import {Button} from '../../../components/Button';
 import {Loaded} from '../../../components/Loaded';
@@ -10,7 +11,6 @@ import {Sheet} from '../../../components/Sheet';
 import {TextField} from '../../../components/TextField';
 import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/localeContext';
-import type {ListView} from '../../../features/lists/listViews';
 import {useLists} from '../../../hooks/useLists';
 import {totalText} from '../listText';
 import {useAddToList} from '../useAddToList';
@@ -21,7 +21,7 @@ interface Props {
   onClose(): void;
 }
 
-function AddForm({offer, lists, onClose}: Props & {lists: ListView[]}) {
+function AddForm({offer, lists, onClose}: Props & {lists: ShoppingList[]}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {form, view, currency, conversion, link, estPrice} = useAddToList(
@@ -57,8 +57,8 @@ function AddForm({offer, lists, onClose}: Props & {lists: ListView[]}) {
           // An estimate typed for one list's currency is none for another's.
           onChange={listId => form.set({listId, estPrice: ''})}
           options={[
-            ...lists.map(({id, list}) => ({
-              value: id,
+            ...lists.map(list => ({
+              value: list.id,
               label: `${list.name} · ${list.currency}`,
             })),
             {value: '', label: t('lists.addTo.newList')},

@@ -8,21 +8,28 @@ import {Column, Row} from '../../../components/layout';
 import {SwipeRow} from '../../../components/SwipeRow';
 import {Txt} from '../../../components/Txt';
 import {useFormat} from '../../../context/localeContext';
-import type {ListView} from '../../../features/lists/listViews';
+import {selectList, type ListView} from '../../../features/lists/listViews';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useAppSelector} from '../../../store';
 import {progressText} from '../listText';
 import {BudgetProgress} from './BudgetProgress';
 
 interface Props {
-  view: ListView;
-  actions: Record<'edit' | 'remove', NamedAction>;
+  listId: string;
+  actionsFor(view: ListView): Record<'edit' | 'remove', NamedAction>;
 }
 
-export function ListCard({view, actions}: Props) {
+export function ListCard({listId, actionsFor}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {navigate} = useAppNavigation();
+  const view = useAppSelector(state => selectList(state, listId));
+  if (!view) {
+    return null;
+  }
+
   const {list, items, totals} = view;
+  const actions = actionsFor(view);
   const isDone = items.length > 0 && totals.boughtCount === items.length;
   return (
     <SwipeRow
