@@ -73,6 +73,7 @@ const MERITS: ((candidate: Candidate) => number | boolean)[] = [
   each => each.fitsWidest,
   each => each.depth,
   each => each.isNear,
+  each => each.hasItsRegion,
   each => -each.spreadKm,
   each => each.isNear && -each.km,
   each => each.isCapital,

@@ -1,3 +1,4 @@
+/* global Storage */
 import {randomUUID} from 'node:crypto';
 
 export async function signUp(phone, email = `${randomUUID()}@example.com`) {
@@ -46,3 +47,10 @@ export async function chooseFile(phone, content) {
     buffer: Buffer.from(content),
   });
 }
+
+export const fillStorage = phone =>
+  phone.page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('QuotaExceededError');
+    };
+  });

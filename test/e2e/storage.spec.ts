@@ -1,7 +1,7 @@
-/* global localStorage, Storage */
+/* global localStorage */
 import {aTown} from '../support/town';
 import {expect, test} from './fixtures';
-import {requestOrder} from './steps';
+import {fillStorage, requestOrder} from './steps';
 
 test('damaged storage costs only what was cached', async ({open, server}) => {
   const town = await aTown(server);
@@ -41,11 +41,7 @@ test('full storage is said, and a request still goes through', async ({
   const town = await aTown(server);
   await town.shop({}, {});
   const phone = await open({user: town.buyer});
-  await phone.page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('QuotaExceededError');
-    };
-  });
+  await fillStorage(phone);
   await requestOrder(phone, 'Arroz extra', 1);
   await expect(phone.text(/storage is full/)).toBeVisible();
   await phone.back();

@@ -1,6 +1,7 @@
 // Every fault in the middle of every write. Each must end done once or clearly
 // not done, with the input kept.
 import {expect, test} from '../e2e/fixtures';
+import {fillStorage} from '../e2e/steps';
 import {BUYERS_WRITES} from './buyersWrites';
 import {SUPPLIERS_WRITES} from './suppliersWrites';
 import {aWorld} from './world';
@@ -85,13 +86,29 @@ async function restartsAfterItArrives(run) {
   await repeatIfOffered(run);
 }
 
-const FAULTS = [
-  ['the network is cut', 'cut', neverArrives],
-  ['the server hangs, and takes it late', 'hang', arrivesAfterItsRetry],
-  ['the reply is lost', 'loseReplies', replyIsLost],
-  ['the app restarts before it arrives', 'hang', restartsBeforeItArrives],
-  ['the app restarts after it arrives', 'loseReplies', restartsAfterItArrives],
-];
+async function storageIsFull(run) {
+  await fillStorage(run.phone);
+  await sendOnce(run);
+  await expectToStay(run, run.write.done);
+}
+
+const meeting = (mode, follow) => async run => {
+  const {phone, write} = run;
+  await Promise.all([
+    phone.network.setAt(write.request, mode),
+    write.send(phone),
+  ]);
+  await follow(run);
+};
+
+const FAULTS = {
+  'the network is cut': meeting('cut', neverArrives),
+  'the server hangs, and takes it late': meeting('hang', arrivesAfterItsRetry),
+  'the reply is lost': meeting('loseReplies', replyIsLost),
+  'a restart before it arrives': meeting('hang', restartsBeforeItArrives),
+  'a restart after it arrives': meeting('loseReplies', restartsAfterItArrives),
+  'storage is full': storageIsFull,
+};
 
 for (const [role, writes] of [
   ['buyer', BUYERS_WRITES],
@@ -99,7 +116,7 @@ for (const [role, writes] of [
 ]) {
   for (const [name, steps] of Object.entries(writes)) {
     const write = {send: phone => phone.tap(steps.button), ...steps};
-    for (const [fault, mode, follow] of FAULTS) {
+    for (const [fault, sendThrough] of Object.entries(FAULTS)) {
       test(`${name}: ${fault}`, async ({server, open}) => {
         const world = await aWorld(server);
         await write.arrange?.(world);
@@ -111,11 +128,7 @@ for (const [role, writes] of [
         const result = () => write.result(world);
         const before = await result();
         expect(before).not.toEqual(write.done);
-        await Promise.all([
-          phone.network.setAt(write.request, mode),
-          write.send(phone),
-        ]);
-        await follow({phone, write, result, before});
+        await sendThrough({phone, write, result, before});
       });
     }
   }
