@@ -213,3 +213,15 @@ describe('2.5 at 10.00, ordered as 3 at 12.00 with the reply lost', () => {
     expect(mismatches()).toEqual([]);
   });
 });
+
+test('a confirmation leaves the list’s view as it is, so nothing is drawn again', () => {
+  const {store, edits, id, items} = withList();
+  edits.editItems(id, [{id: items()[0].id, bought: true}]);
+  const edited = selectList(store.getState(), id);
+  expect(edited.totals.boughtCount).toBe(1);
+
+  const {ledger} = store.getState().lists;
+  store.dispatch(ledgerChanged(withConfirmed(ledger, unsentCopies(ledger))));
+  expect(selectUnsentCount(store.getState())).toBe(0);
+  expect(selectList(store.getState(), id)).toBe(edited);
+});

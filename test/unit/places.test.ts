@@ -116,7 +116,7 @@ test.each([
   ['PE', 'Nazca', 'Jr. Bolognesi 100, Nazca, Ica', 'Nazca'],
   [
     'MX',
-    'Monterrey',
+    'San Pedro Garza García',
     'Av. Juárez 100, Guadalupe, Nuevo León, México',
     'Guadalupe',
   ],
