@@ -240,6 +240,15 @@ describe('a message', () => {
     expect(await maySend(change)).toBe(false);
   });
 
+  test("waits out its sender's pause", async () => {
+    const mayWhenEnding = async endsAt => {
+      await put('users/owner/pauses/messages', {endsAt});
+      return maySend();
+    };
+    expect(await mayWhenEnding(Date.now() + 3_600_000)).toBe(false);
+    expect(await mayWhenEnding(Date.now() - 1000)).toBe(true);
+  });
+
   test.each(['users/owner/blocks/other', 'users/other/blocks/owner'])(
     'is stopped by %s',
     async block => {

@@ -104,7 +104,7 @@ export function OfferGrid({results, origin, header, empty, onOpen}: Props) {
       {results.data ? (
         grid
       ) : (
-        <ScrollView tabIndex={0}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.unloaded}>
           <Column style={styles.loneHeader}>{header}</Column>
           {grid}
         </ScrollView>
@@ -117,5 +117,6 @@ export function OfferGrid({results, origin, header, empty, onOpen}: Props) {
 const styles = StyleSheet.create({
   grid: {paddingHorizontal: 10, paddingBottom: FLOATING_CLEARANCE},
   header: {padding: 6, paddingTop: 10},
+  unloaded: {paddingBottom: FLOATING_CLEARANCE},
   loneHeader: {paddingHorizontal: 16, paddingTop: 10},
 });
