@@ -1,6 +1,6 @@
 // The two ways in which a service becomes an RTK Query endpoint.
 import type {UnknownAction} from '@reduxjs/toolkit';
-import {isReason, type Reason} from '../../models/refusal';
+import type {Reason} from '../../models/refusal';
 import type {AppServices} from '../services/appServices';
 import type {Feed} from '../services/documents.service';
 import {
@@ -9,7 +9,6 @@ import {
   isOffline,
   reasonOf,
 } from '../services/failure.service';
-import type {api} from './api';
 import {serverFellSilent} from './connection/connectionSlice';
 import type {WithSession} from './session/sessionSlice';
 
@@ -20,8 +19,6 @@ interface StoreAccess {
   extra: unknown;
   getState(): unknown;
   dispatch(action: UnknownAction): unknown;
-  /** A mutation has none. */
-  queryCacheKey?: string;
 }
 
 interface CacheEntry<Value> extends StoreAccess {
@@ -47,28 +44,24 @@ const scopeOf = ({extra, getState}: StoreAccess): Scope => ({
   uid: (getState() as WithSession).session.uid ?? '',
 });
 
-/**
- * Each return of the connection repeats the failed queries. A callable that fails
- * again means that only the functions are down, and must not end it once more.
- */
-function wasUnanswered({getState, queryCacheKey = ''}: StoreAccess) {
-  const {queries} = (getState() as {api: ReturnType<typeof api.reducer>}).api;
-  const earlier = queries[queryCacheKey]?.error;
-  return isReason(earlier) && isOffline(earlier);
-}
-
 export function fromService<Result, Arg = void>(
   run: (scope: Scope, arg: Arg) => Promise<Result>,
 ): NoInfer<Endpoint<Result, Arg>> {
+  let wasUnanswered = false;
   return {
     async queryFn(arg, store) {
       try {
+        const data = await run(scopeOf(store), arg);
+        wasUnanswered = false;
         // RTK Query takes undefined data for a mistake.
-        return {data: ((await run(scopeOf(store), arg)) ?? null) as Result};
+        return {data: (data ?? null) as Result};
       } catch (thrown) {
         const error = reasonOf(thrown);
-        const isKnown = isFromCallable(thrown) && wasUnanswered(store);
-        if (isOffline(error) && !isKnown) {
+        // Each return of the connection repeats what failed. With only the
+        // functions down, that would end the connection over and over.
+        const isRepeat = wasUnanswered && isFromCallable(thrown);
+        wasUnanswered = isOffline(error);
+        if (wasUnanswered && !isRepeat) {
           store.dispatch(serverFellSilent());
         }
         return {error};
